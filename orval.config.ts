@@ -1,0 +1,12 @@
+import { defineConfig } from 'orval';
+
+export default defineConfig({
+  minikent: {
+    input: { target: './server/openapi.json', filters: { mode: 'include', tags: ['app'] } },
+    output: {
+      target: './services/api/generated.ts',
+      client: 'axios-functions',
+      override: { mutator: { path: './services/api/httpClient.ts', name: 'sendRequest' } },
+    },
+  },
+});
