@@ -1,0 +1,149 @@
+import Sheet, {
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactElement, type ReactNode, use, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { IllustrationName } from '@/constants/artwork';
+import { durations, radii, spacing } from '@/constants/theme';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Appear } from './Appear';
+import { Illustration } from './Illustration';
+import { Text } from './Text';
+
+const SLIDE_ANIMATION = { duration: durations.sheet, easing: Easing.out(Easing.cubic) };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+const DismissContext = createContext<(() => void) | undefined>(undefined);
+
+// The library's own backdrop, background and handle carry English screen reader labels.
+function Backdrop({ animatedIndex }: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const dismiss = use(DismissContext);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]}>
+      {dismiss && <Pressable role="button" aria-label={t('ui.dismissSheet')} onPress={dismiss} style={styles.fill} />}
+    </Animated.View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  const { colors } = useAppTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
+}
+
+function Handle(): ReactElement {
+  const { colors } = useAppTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />;
+}
+
+export interface BottomSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title?: string;
+  message?: string;
+  /** Shown above the title, and centres the title and the message. */
+  illustration?: IllustrationName;
+  /** Names a sheet that has no `title`. */
+  'aria-label'?: string;
+  isDismissible?: boolean;
+  /** Keeps the height constant while the content changes, as in a filtered list. */
+  isFullHeight?: boolean;
+  children?: ReactNode;
+}
+
+/**
+ * The native modal keeps the React context, confines the screen reader and receives Android's back button.
+ * It unmounts as soon as `isOpen` is false, because iOS cannot present another modal during a dismissal.
+ */
+export function BottomSheet(props: BottomSheetProps): ReactElement | null {
+  return props.isOpen ? <OpenBottomSheet {...props} /> : null;
+}
+
+function OpenBottomSheet({
+  onClose,
+  title,
+  message,
+  illustration,
+  'aria-label': ariaLabel = title,
+  isDismissible = true,
+  isFullHeight = false,
+  children,
+}: BottomSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<Sheet>(null);
+  const align = illustration ? 'center' : undefined;
+
+  const dismiss = () => {
+    if (isDismissible) {
+      sheetRef.current?.close();
+    }
+  };
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={ariaLabel} onRequestClose={dismiss}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
+        <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={dismiss}>
+          <DismissContext value={isDismissible ? dismiss : undefined}>
+            <Sheet
+              ref={sheetRef}
+              onClose={onClose}
+              enablePanDownToClose={isDismissible}
+              enableDynamicSizing={!isFullHeight}
+              snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+              topInset={insets.top + spacing.xl}
+              animationConfigs={SLIDE_ANIMATION}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              backdropComponent={Backdrop}
+              backgroundComponent={Background}
+              handleComponent={Handle}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+                  {illustration && (
+                    <Appear effect="spring" style={styles.illustration}>
+                      <Illustration name={illustration} width={200} />
+                    </Appear>
+                  )}
+                  {title ? (
+                    <View style={styles.heading}>
+                      <Text role="heading" variant="title" align={align}>
+                        {title}
+                      </Text>
+                      {message ? (
+                        <Text color="onSurfaceVariant" align={align}>
+                          {message}
+                        </Text>
+                      ) : null}
+                    </View>
+                  ) : null}
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </Sheet>
+          </DismissContext>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  handle: { alignSelf: 'center', width: 40, height: 5, marginVertical: spacing.sm, borderRadius: radii.pill },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  illustration: { alignSelf: 'center' },
+  heading: { gap: spacing.xs },
+});

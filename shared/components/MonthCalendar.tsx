@@ -1,0 +1,162 @@
+import { addDays, addMonths, format, parseISO, startOfWeek } from 'date-fns';
+import { enGB } from 'date-fns/locale/en-GB';
+import { tr } from 'date-fns/locale/tr';
+import { createContext, type ReactElement, use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
+
+import { radii, sizes, spacing } from '@/constants/theme';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { playHaptic } from '@/services/haptics';
+
+import { IconButton } from './IconButton';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+const MONDAY = 1;
+const DAYS_PER_WEEK = 7;
+
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 } satisfies CalendarProps['theme'];
+
+/** Every date is `YYYY-MM-DD`. */
+interface MonthCalendarProps {
+  selectedDate: string | undefined;
+  onSelectDate: (date: string) => void;
+  today: string;
+  /** Weeks before this date are hidden. */
+  minDate: string;
+  maxDate: string;
+  isDateAvailable?: (date: string) => boolean;
+}
+
+// The library memoizes its days, so they read the selection from a context instead of from props.
+const CalendarContext = createContext<MonthCalendarProps | undefined>(undefined);
+
+function getWeekStart(date: string): Date {
+  return startOfWeek(parseISO(date), { weekStartsOn: MONDAY });
+}
+
+function getMonth(date: string): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
+  const { i18n } = useTranslation();
+  const { colors } = useAppTheme();
+  const calendar = use(CalendarContext);
+  if (!date || !calendar || parseISO(date.dateString) < getWeekStart(calendar.minDate)) {
+    return null;
+  }
+
+  const { dateString } = date;
+  const isInRange = dateString >= calendar.minDate && dateString <= calendar.maxDate;
+  const isAvailable = isInRange && (calendar.isDateAvailable?.(dateString) ?? true);
+  const isSelected = dateString === calendar.selectedDate;
+  const unselectedColor = isAvailable ? 'onSurface' : 'onSurfaceVariant';
+
+  return (
+    <PressableScale
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={format(parseISO(dateString), 'PPPP', { locale: i18n.language === 'tr' ? tr : enGB })}
+      disabled={!isAvailable}
+      testID={`calendar-day-${dateString}`}
+      onPress={() => {
+        playHaptic('selection');
+        calendar.onSelectDate(dateString);
+      }}
+      style={styles.day}
+    >
+      <View
+        style={[
+          styles.dayCircle,
+          dateString === calendar.today && { borderWidth: 1.5, borderColor: colors.primary },
+          isSelected && { backgroundColor: colors.primary },
+        ]}
+      >
+        <Text
+          variant={isAvailable ? 'bodyStrong' : 'body'}
+          color={isSelected ? 'onPrimary' : unselectedColor}
+          maxFontSizeMultiplier={1.3}
+          style={!isAvailable && styles.unavailable}
+        >
+          {date.day}
+        </Text>
+      </View>
+    </PressableScale>
+  );
+}
+
+function EmptyHeader(): null {
+  return null;
+}
+
+export function MonthCalendar(props: MonthCalendarProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const locale = i18n.language === 'tr' ? tr : enGB;
+  const [month, setMonth] = useState(getMonth(props.selectedDate ?? props.minDate));
+  const shiftMonth = (monthCount: number) => setMonth(format(addMonths(parseISO(month), monthCount), 'yyyy-MM'));
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <Text role="heading" aria-live="polite" variant="heading" style={styles.title}>
+          {format(parseISO(month), 'LLLL yyyy', { locale })}
+        </Text>
+        <IconButton
+          variant="plain"
+          icon="chevron-left"
+          label={t('ui.previousMonth')}
+          isDisabled={month <= getMonth(props.minDate)}
+          onPress={() => shiftMonth(-1)}
+        />
+        <IconButton
+          variant="plain"
+          icon="chevron-right"
+          label={t('ui.nextMonth')}
+          isDisabled={month >= getMonth(props.maxDate)}
+          onPress={() => shiftMonth(1)}
+        />
+      </View>
+      <View aria-hidden style={styles.weekdays}>
+        {Array.from({ length: DAYS_PER_WEEK }, (_, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            color="onSurfaceVariant"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.weekday}
+          >
+            {format(addDays(getWeekStart(props.today), index), 'EEE', { locale })}
+          </Text>
+        ))}
+      </View>
+      <CalendarContext value={props}>
+        {/* A remount per month prevents the library's English screen reader announcement. */}
+        <Calendar
+          key={month}
+          current={`${month}-01`}
+          firstDay={MONDAY}
+          hideExtraDays
+          customHeader={EmptyHeader}
+          dayComponent={CalendarDay}
+          theme={CALENDAR_THEME}
+          style={styles.calendar}
+        />
+      </CalendarContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, paddingLeft: spacing.sm },
+  weekdays: { flexDirection: 'row', marginBottom: 2 },
+  weekday: { flex: 1 },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+  day: { alignSelf: 'stretch', height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  dayCircle: { width: 38, height: 38, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  unavailable: { textDecorationLine: 'line-through' },
+});
