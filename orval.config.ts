@@ -6,6 +6,7 @@ export default defineConfig({
     output: {
       target: './services/api/generated.ts',
       client: 'axios-functions',
+      urlEncodeParameters: true,
       override: { mutator: { path: './services/api/httpClient.ts', name: 'sendRequest' } },
     },
   },

@@ -1,0 +1,3 @@
+import type { ServerModule } from '../ServerModule.js';
+
+export const catalogModule: ServerModule = { routes: [] };

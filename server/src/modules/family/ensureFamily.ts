@@ -1,0 +1,35 @@
+import { eq } from 'drizzle-orm';
+import { ApiError } from '../../common/ApiError.js';
+import { getFirstRow, type Transaction } from '../../db/database.js';
+import type { UserCaller } from '../auth/authenticateUser.js';
+import { users } from '../auth/tables.js';
+import { membershipColumns, type Membership } from './access.js';
+import { families, members } from './tables.js';
+
+/** Returns the membership of a parent, and creates the family of a user who has none. */
+export async function ensureFamily(transaction: Transaction, caller: UserCaller, now: Date): Promise<Membership> {
+  if (caller.membership) return caller.membership;
+
+  // The user lock serializes this with another first write and with accepting an invite.
+  const { userId } = caller;
+  const [user] = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  if (!user) throw new ApiError('unauthorized');
+
+  const [membership] = await transaction.select(membershipColumns).from(members).where(eq(members.userId, userId));
+  if (membership?.role === 'adult') throw new ApiError('forbidden');
+  if (membership) return membership;
+
+  const family = getFirstRow(
+    await transaction.insert(families).values({ ownerUserId: userId, createdAt: now }).returning(),
+  );
+  return getFirstRow(
+    await transaction
+      .insert(members)
+      .values({ familyId: family.id, userId, role: 'owner', createdAt: now })
+      .returning(membershipColumns),
+  );
+}

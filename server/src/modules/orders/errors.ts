@@ -1,0 +1,3 @@
+import type { ErrorDefinitions } from '../../common/ApiError.js';
+
+export const ordersErrors = {} satisfies ErrorDefinitions;

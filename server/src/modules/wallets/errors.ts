@@ -1,0 +1,3 @@
+import type { ErrorDefinitions } from '../../common/ApiError.js';
+
+export const walletsErrors = {} satisfies ErrorDefinitions;
