@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 
 import { ScreenFrame, type ScreenFrameProps, useContentPadding } from './ScreenFrame';
@@ -20,12 +21,14 @@ export function Screen({
   ...frameProps
 }: ScreenProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  const inputScrollProps = useFocusedInputScroll();
   const style = [useContentPadding(frameProps), !frameProps.isFullBleed && styles.spaced, contentStyle];
 
   return (
     <ScreenFrame {...frameProps}>
       {isScrollable ? (
         <ScrollView
+          {...inputScrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
