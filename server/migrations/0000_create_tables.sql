@@ -98,6 +98,32 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "payment_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"used_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "purchases_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"member_id" uuid,
+	"amount_kurus" integer NOT NULL,
+	"merchant_point" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"decline_reason" text,
+	"card_brand" text,
+	"card_last4" text,
+	"venue_date" date NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"refunded_at" timestamp with time zone,
+	CONSTRAINT "purchases_amount_positive" CHECK ("purchases"."amount_kurus" > 0),
+	CONSTRAINT "purchases_declined_has_reason" CHECK (("purchases"."status" = 'declined') = ("purchases"."decline_reason" IS NOT NULL)),
+	CONSTRAINT "purchases_refunded_has_time" CHECK (("purchases"."status" = 'refunded') = ("purchases"."refunded_at" IS NOT NULL))
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"date" date NOT NULL,
@@ -116,10 +142,17 @@ ALTER TABLE "families" ADD CONSTRAINT "families_owner_user_id_users_id_fk" FOREI
 ALTER TABLE "members" ADD CONSTRAINT "members_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_codes" ADD CONSTRAINT "payment_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "access_tokens_user_id_index" ON "access_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "members_family_id_index" ON "members" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_number_index" ON "notifications" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" IS NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication_key_user_id_index" ON "notifications" USING btree ("deduplication_key","user_id");--> statement-breakpoint
+CREATE INDEX "payment_codes_member_id_index" ON "payment_codes" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "payment_codes_expires_at_index" ON "payment_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "purchases_member_id_sequence_number_index" ON "purchases" USING btree ("member_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "purchases_member_id_venue_date_index" ON "purchases" USING btree ("member_id","venue_date");--> statement-breakpoint
+CREATE INDEX "purchases_authorized_index" ON "purchases" USING btree ("created_at") WHERE "purchases"."status" = 'authorized';--> statement-breakpoint
 CREATE INDEX "sessions_date_index" ON "sessions" USING btree ("date");
