@@ -1,0 +1,7 @@
+import { usePendingLink } from './usePendingLink';
+
+/** Runs the hooks that last as long as the user is signed in. It mounts once the navigator is ready. */
+export function SignedInEffects(): null {
+  usePendingLink();
+  return null;
+}

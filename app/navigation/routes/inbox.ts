@@ -1,0 +1,8 @@
+import type { StackScreens } from '../types';
+
+export type InboxParamList = {
+  Inbox: undefined;
+  Promotion: { promotionId: string };
+};
+
+export const inboxScreens: StackScreens<InboxParamList> = {};
