@@ -50,6 +50,56 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "activities" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" jsonb NOT NULL,
+	"job_title" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"icon" text NOT NULL,
+	"min_age" integer NOT NULL,
+	"max_age" integer NOT NULL,
+	"duration_min" integer NOT NULL,
+	"currency_delta" integer NOT NULL,
+	"start_times" text[] NOT NULL,
+	"zone_id" text NOT NULL,
+	"zone_name" jsonb NOT NULL,
+	"node_id" text NOT NULL,
+	"floor" integer NOT NULL,
+	"pin_x" integer NOT NULL,
+	"pin_y" integer NOT NULL,
+	"sort_index" integer NOT NULL,
+	"is_active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" text PRIMARY KEY NOT NULL,
+	"title" jsonb NOT NULL,
+	"body" jsonb NOT NULL,
+	"date" date NOT NULL,
+	"start" text NOT NULL,
+	"end" text NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"zone_id" text NOT NULL,
+	"location_id" text,
+	"location_name" jsonb NOT NULL,
+	"node_id" text NOT NULL,
+	"floor" integer NOT NULL,
+	"is_imported" boolean NOT NULL,
+	"is_active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "promotions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"title" jsonb NOT NULL,
+	"body" jsonb NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"published_at" timestamp with time zone NOT NULL,
+	"is_imported" boolean NOT NULL,
+	"is_active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "ticket_types" (
 	"id" text PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -57,7 +107,16 @@ CREATE TABLE "ticket_types" (
 	"price_kurus" integer NOT NULL,
 	"min_age" integer,
 	"max_age" integer,
+	"sort_index" integer DEFAULT 0 NOT NULL,
 	"is_active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "venue_settings" (
+	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	"entry_grant_amount" integer NOT NULL,
+	"contact" jsonb NOT NULL,
+	"map" jsonb NOT NULL,
+	CONSTRAINT "venue_settings_single_row" CHECK ("venue_settings"."id" = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "families" (
@@ -134,6 +193,7 @@ CREATE TABLE "sessions" (
 	"capacity" integer NOT NULL,
 	"taken_seat_count" integer DEFAULT 0 NOT NULL,
 	"cancelled_at" timestamp with time zone,
+	"is_imported" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "sessions_seats_within_capacity" CHECK ("sessions"."taken_seat_count" BETWEEN 0 AND "sessions"."capacity")
 );
 --> statement-breakpoint
@@ -146,6 +206,8 @@ ALTER TABLE "payment_codes" ADD CONSTRAINT "payment_codes_member_id_members_id_f
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "access_tokens_user_id_index" ON "access_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "events_date_index" ON "events" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "promotions_end_date_index" ON "promotions" USING btree ("end_date");--> statement-breakpoint
 CREATE INDEX "members_family_id_index" ON "members" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_number_index" ON "notifications" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" IS NULL;--> statement-breakpoint

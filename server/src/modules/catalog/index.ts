@@ -1,3 +1,4 @@
 import type { ServerModule } from '../ServerModule.js';
+import { catalogAppRoutes } from './appRoutes.js';
 
-export const catalogModule: ServerModule = { routes: [] };
+export const catalogModule: ServerModule = { routes: catalogAppRoutes };

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../ServerModule.js';
+import { sessionRoutes } from './routes.js';
 
-export const sessionsModule: ServerModule = { routes: [] };
+export const sessionsModule: ServerModule = { routes: sessionRoutes };

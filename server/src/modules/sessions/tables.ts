@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns.js';
 
 export const sessions = pgTable(
@@ -15,6 +15,8 @@ export const sessions = pgTable(
     /** Seats of pending and paid orders. One counter means that a purchase locks this row once, not twice. */
     takenSeatCount: integer().notNull().default(0),
     cancelledAt: instant(),
+    /** False for a session created through the venue API, which an import never changes. */
+    isImported: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.date),
