@@ -126,6 +126,20 @@ CREATE TABLE "families" (
 	CONSTRAINT "families_ownerUserId_unique" UNIQUE("owner_user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"creator_member_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"name" text,
+	"role" text NOT NULL,
+	"spend_limit_daily_kurus" integer,
+	"can_view_child_ids" uuid[] NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invites_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"family_id" uuid NOT NULL,
@@ -135,6 +149,7 @@ CREATE TABLE "members" (
 	"avatar_id" text,
 	"birth_date" date,
 	"wristband_code" text,
+	"wristband_released_at" timestamp with time zone,
 	"spend_limit_daily_kurus" integer,
 	"can_view_child_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
@@ -197,17 +212,55 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_seats_within_capacity" CHECK ("sessions"."taken_seat_count" BETWEEN 0 AND "sessions"."capacity")
 );
 --> statement-breakpoint
+CREATE TABLE "currency_transactions" (
+	"member_id" uuid NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "currency_transactions_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"posting_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"category" text GENERATED ALWAYS AS (CASE "type" WHEN 'earn' THEN 'earn' WHEN 'entry_grant' THEN 'earn' WHEN 'spend' THEN 'spend' ELSE 'transfer' END) STORED NOT NULL,
+	"amount" bigint NOT NULL,
+	"activity_id" text,
+	"counterpart_member_id" uuid,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "currency_transactions_member_id_sequence_number_pk" PRIMARY KEY("member_id","sequence_number"),
+	CONSTRAINT "currency_transactions_sign_matches_type" CHECK (CASE WHEN "currency_transactions"."type" IN ('spend', 'transfer_out') THEN "currency_transactions"."amount" < 0 ELSE "currency_transactions"."amount" > 0 END),
+	CONSTRAINT "currency_transactions_transfer_has_counterpart" CHECK (("currency_transactions"."type" IN ('transfer_in', 'transfer_out')) = ("currency_transactions"."counterpart_member_id" IS NOT NULL))
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_visits" (
+	"member_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"earned" bigint NOT NULL,
+	"spent" bigint NOT NULL,
+	CONSTRAINT "wallet_visits_member_id_date_pk" PRIMARY KEY("member_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "wallets" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"balance" bigint DEFAULT 0 NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "wallets_balance_not_negative" CHECK ("wallets"."balance" >= 0)
+);
+--> statement-breakpoint
 ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "families" ADD CONSTRAINT "families_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_creator_member_id_members_id_fk" FOREIGN KEY ("creator_member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_codes" ADD CONSTRAINT "payment_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "currency_transactions" ADD CONSTRAINT "currency_transactions_member_id_wallets_member_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."wallets"("member_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_visits" ADD CONSTRAINT "wallet_visits_member_id_wallets_member_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."wallets"("member_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallets" ADD CONSTRAINT "wallets_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "access_tokens_user_id_index" ON "access_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_date_index" ON "events" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "promotions_end_date_index" ON "promotions" USING btree ("end_date");--> statement-breakpoint
+CREATE INDEX "invites_family_id_index" ON "invites" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "invites_creator_member_id_index" ON "invites" USING btree ("creator_member_id");--> statement-breakpoint
+CREATE INDEX "invites_expires_at_index" ON "invites" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "members_family_id_index" ON "members" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_number_index" ON "notifications" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" IS NULL;--> statement-breakpoint
@@ -217,4 +270,6 @@ CREATE INDEX "payment_codes_expires_at_index" ON "payment_codes" USING btree ("e
 CREATE INDEX "purchases_member_id_sequence_number_index" ON "purchases" USING btree ("member_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "purchases_member_id_venue_date_index" ON "purchases" USING btree ("member_id","venue_date");--> statement-breakpoint
 CREATE INDEX "purchases_authorized_index" ON "purchases" USING btree ("created_at") WHERE "purchases"."status" = 'authorized';--> statement-breakpoint
-CREATE INDEX "sessions_date_index" ON "sessions" USING btree ("date");
+CREATE INDEX "sessions_date_index" ON "sessions" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "currency_transactions_category_index" ON "currency_transactions" USING btree ("member_id","category","sequence_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "currency_transactions_posting_id_type_index" ON "currency_transactions" USING btree ("posting_id","type");

@@ -1,3 +1,5 @@
 import type { ErrorDefinitions } from '../../common/ApiError.js';
 
-export const walletsErrors = {} satisfies ErrorDefinitions;
+export const walletsErrors = {
+  insufficient_balance: { status: 422, message: 'amount exceeds the balance of the wallet' },
+} satisfies ErrorDefinitions;
