@@ -1,7 +1,6 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getAuthToken } from '@/services/api/httpClient';
 import type { Topic } from '@/services/liveUpdateStream';
 
 import { useAuthActions } from './useAuthActions';
@@ -36,10 +35,9 @@ export function useLiveUpdates(): void {
   );
 
   useEffect(() => {
-    const token = getAuthToken();
-    if (token === null || !isAppActive || !isOnline) {
+    if (!isAppActive || !isOnline) {
       return;
     }
-    return liveUpdateStream.open(token, () => void signOut('tokenRejected'));
+    return liveUpdateStream.open(() => void signOut('tokenRejected'));
   }, [liveUpdateStream, signOut, isAppActive, isOnline]);
 }

@@ -1,5 +1,7 @@
 import { createParser, type EventSourceMessage } from 'eventsource-parser';
 
+import { getAuthToken } from './api/httpClient';
+
 /** The server sends a heartbeat every 20 s, so this much silence means that the connection is dead. */
 export const HEARTBEAT_TIMEOUT_MS = 45_000;
 export const BASE_RECONNECT_DELAY_MS = 1_000;
@@ -23,8 +25,8 @@ export type Topic = (typeof TOPICS)[number];
 export type TopicListener = (topics: readonly Topic[]) => void;
 
 export interface LiveUpdateStream {
-  /** Stays connected until the returned function is called or the server rejects `token`. */
-  open(token: string, onUnauthorized: () => void): () => void;
+  /** Stays connected until the returned function is called or the server rejects the current token. */
+  open(onUnauthorized: () => void): () => void;
   /** Each new connection reports every topic, because the updates before it were missed. */
   subscribe(listener: TopicListener): () => void;
 }
@@ -77,7 +79,7 @@ function getReconnectDelayMs(retryCount: number): number {
 export function createLiveUpdateStream(apiUrl: string): LiveUpdateStream {
   const listeners = new Set<TopicListener>();
 
-  function open(token: string, onUnauthorized: () => void): () => void {
+  function open(onUnauthorized: () => void): () => void {
     let isClosed = false;
     let retryCount = 0;
     let abortController: AbortController | undefined;
@@ -94,12 +96,16 @@ export function createLiveUpdateStream(apiUrl: string): LiveUpdateStream {
     }
 
     async function connect(): Promise<void> {
+      const token = getAuthToken();
+      if (token === null) {
+        return;
+      }
       abortController = new AbortController();
       const result = await readConnection({ url: `${apiUrl}/me/stream`, token, abortController, onEvent: handleEvent });
       if (isClosed) {
         return;
       }
-      if (result === 'unauthorized') {
+      if (result === 'unauthorized' && token === getAuthToken()) {
         onUnauthorized();
         return;
       }

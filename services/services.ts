@@ -4,6 +4,7 @@ import type { Brightness } from './brightness';
 import type { DatePickerProps } from './datePicker';
 import type { FileSharing } from './fileSharing';
 import type { KeepAwake } from './keepAwake';
+import type { LiveUpdateStream } from './liveUpdateStream';
 import type { NetworkMonitor } from './networkMonitor';
 import type { NotificationPermission } from './notificationPermission';
 import type { PaymentBrowser } from './paymentBrowser';
@@ -21,6 +22,7 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   fileSharing: FileSharing;
   keepAwake: KeepAwake;
+  liveUpdateStream: LiveUpdateStream;
   networkMonitor: NetworkMonitor;
   notificationPermission: NotificationPermission;
   paymentBrowser: PaymentBrowser;

@@ -1,6 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
+import { createLiveUpdateStream } from '@/services/liveUpdateStream';
 import type { Services } from '@/services/services';
 
 import { createFakeServices } from '../fakes/createFakeServices';
@@ -31,5 +32,5 @@ export function startPreview(defaultApiUrl: string): Services {
     navigate: (routeName, params) =>
       navigationRef.dispatch(CommonActions.navigate(routeName, params, { pop: routeName === 'Tabs' })),
   };
-  return services;
+  return { ...services, liveUpdateStream: createLiveUpdateStream(apiUrl) };
 }

@@ -10,6 +10,7 @@ import {
   createFakeTokenStorage,
   FakeDatePicker,
 } from './fakeDevice';
+import { createFakeLiveUpdateStream } from './fakeLiveUpdateStream';
 import { createFakeNotificationPermission } from './fakeNotificationPermission';
 import { createFakePushGateway } from './fakePushGateway';
 import { createFakeQrScanner } from './fakeQrScanner';
@@ -26,6 +27,7 @@ export function createFakeServices(apiUrl: string, options: FakeDeviceOptions) {
     DatePicker: FakeDatePicker,
     fileSharing: createFakeFileSharing(),
     keepAwake: createFakeKeepAwake(),
+    liveUpdateStream: createFakeLiveUpdateStream(),
     networkMonitor: createFakeNetworkMonitor(options.isOnline ?? true),
     notificationPermission: createFakeNotificationPermission(options.notificationPermission ?? 'granted'),
     paymentBrowser: createFakePaymentBrowser(),

@@ -12,7 +12,7 @@ export function createFakeLiveUpdateStream(): FakeLiveUpdateStream {
   let connection: { onUnauthorized: () => void } | null = null;
 
   return {
-    open(_token, onUnauthorized) {
+    open(onUnauthorized) {
       connection = { onUnauthorized };
       return () => {
         connection = null;
