@@ -172,6 +172,27 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "plan_items" (
+	"plan_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"activity_id" text,
+	"event_id" text,
+	"start_time" text,
+	"member_id" uuid,
+	"sort_index" integer NOT NULL,
+	CONSTRAINT "plan_items_plan_id_id_pk" PRIMARY KEY("plan_id","id"),
+	CONSTRAINT "plan_items_one_reference" CHECK (num_nonnulls("plan_items"."activity_id", "plan_items"."event_id") = 1),
+	CONSTRAINT "plan_items_activity_has_start_time" CHECK (("plan_items"."activity_id" IS NULL) = ("plan_items"."start_time" IS NULL))
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"family_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"version" integer NOT NULL,
+	CONSTRAINT "plans_one_per_family_and_date" UNIQUE("family_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "payment_codes" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -249,6 +270,11 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_creator_member_id_members_id_fk" F
 ALTER TABLE "members" ADD CONSTRAINT "members_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_codes" ADD CONSTRAINT "payment_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "currency_transactions" ADD CONSTRAINT "currency_transactions_member_id_wallets_member_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."wallets"("member_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -265,6 +291,10 @@ CREATE INDEX "members_family_id_index" ON "members" USING btree ("family_id");--
 CREATE INDEX "notifications_user_id_sequence_number_index" ON "notifications" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" IS NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication_key_user_id_index" ON "notifications" USING btree ("deduplication_key","user_id");--> statement-breakpoint
+CREATE INDEX "plan_items_activity_id_index" ON "plan_items" USING btree ("activity_id");--> statement-breakpoint
+CREATE INDEX "plan_items_event_id_index" ON "plan_items" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "plan_items_member_id_index" ON "plan_items" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "plans_date_index" ON "plans" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "payment_codes_member_id_index" ON "payment_codes" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "payment_codes_expires_at_index" ON "payment_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "purchases_member_id_sequence_number_index" ON "purchases" USING btree ("member_id","sequence_number");--> statement-breakpoint
