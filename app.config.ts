@@ -1,4 +1,13 @@
+// Lets this file import TypeScript modules.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
+
+import { URL_SCHEME } from './constants/links';
+import { parseApiUrl } from './helpers/links/parseApiUrl';
+
+// Throws, and so stops the build, when the address that `index.ts` will read is missing or not HTTPS.
+parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
 const APP_IDENTIFIER = 'com.minikent.app';
 const PRIMARY_COLOR = '#2C7E88';
@@ -20,7 +29,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Minikent',
   slug: 'minikent',
-  scheme: 'minikent',
+  scheme: URL_SCHEME,
   version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
@@ -35,7 +44,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_IDENTIFIER,
     buildNumber: '1',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_IDENTIFIER,
