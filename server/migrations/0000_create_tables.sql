@@ -172,6 +172,79 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "order_holders" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"holders_by_line" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "orders_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 10001 CACHE 1),
+	"family_id" uuid,
+	"user_id" uuid,
+	"session_id" uuid NOT NULL,
+	"lines" jsonb NOT NULL,
+	"seat_count" integer NOT NULL,
+	"total_kurus" integer NOT NULL,
+	"status" text NOT NULL,
+	"failure_reason" text,
+	"charge_id" uuid,
+	"refund_note" text,
+	"is_forfeited" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"paid_at" timestamp with time zone,
+	"failed_at" timestamp with time zone,
+	"refunded_at" timestamp with time zone,
+	CONSTRAINT "orders_chargeId_unique" UNIQUE("charge_id"),
+	CONSTRAINT "orders_seat_count_positive" CHECK ("orders"."seat_count" > 0),
+	CONSTRAINT "orders_failed_has_reason" CHECK (("orders"."status" = 'failed') = ("orders"."failure_reason" IS NOT NULL)),
+	CONSTRAINT "orders_payment_has_charge" CHECK ("orders"."status" IN ('draft', 'failed') OR "orders"."total_kurus" = 0 OR "orders"."charge_id" IS NOT NULL)
+);
+--> statement-breakpoint
+CREATE TABLE "charges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"purpose" text NOT NULL,
+	"method" text NOT NULL,
+	"user_id" uuid,
+	"amount_kurus" integer NOT NULL,
+	"status" text NOT NULL,
+	"accepted_payment_id" text,
+	"card_brand" text,
+	"card_last4" text,
+	"payment_url" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"next_lookup_at" timestamp with time zone,
+	"last_polled_at" timestamp with time zone,
+	CONSTRAINT "charges_amount_positive" CHECK ("charges"."amount_kurus" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "payment_methods" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"brand" text NOT NULL,
+	"last4" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"priority" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "payment_methods_userId_token_unique" UNIQUE("user_id","token")
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"charge_id" uuid NOT NULL,
+	"payment_id" text NOT NULL,
+	"amount_kurus" integer NOT NULL,
+	"reason" text NOT NULL,
+	"status" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"next_attempt_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "refunds_paymentId_unique" UNIQUE("payment_id")
+);
+--> statement-breakpoint
 CREATE TABLE "plan_items" (
 	"plan_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -233,6 +306,24 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_seats_within_capacity" CHECK ("sessions"."taken_seat_count" BETWEEN 0 AND "sessions"."capacity")
 );
 --> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"seat_index" integer NOT NULL,
+	"member_id" uuid,
+	"kind" text NOT NULL,
+	"min_age" integer,
+	"max_age" integer,
+	"qr_payload" text NOT NULL,
+	"code" text NOT NULL,
+	"status" text NOT NULL,
+	"used_at" timestamp with time zone,
+	CONSTRAINT "tickets_qrPayload_unique" UNIQUE("qr_payload"),
+	CONSTRAINT "tickets_code_unique" UNIQUE("code"),
+	CONSTRAINT "tickets_issued_once" UNIQUE("order_id","seat_index"),
+	CONSTRAINT "tickets_used_has_time" CHECK ("tickets"."status" <> 'used' OR "tickets"."used_at" IS NOT NULL)
+);
+--> statement-breakpoint
 CREATE TABLE "currency_transactions" (
 	"member_id" uuid NOT NULL,
 	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "currency_transactions_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -270,6 +361,15 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_creator_member_id_members_id_fk" F
 ALTER TABLE "members" ADD CONSTRAINT "members_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_holders" ADD CONSTRAINT "order_holders_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_holders" ADD CONSTRAINT "order_holders_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -277,6 +377,8 @@ ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_member_id_members_id_fk" FOR
 ALTER TABLE "plans" ADD CONSTRAINT "plans_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_codes" ADD CONSTRAINT "payment_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "currency_transactions" ADD CONSTRAINT "currency_transactions_member_id_wallets_member_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."wallets"("member_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_visits" ADD CONSTRAINT "wallet_visits_member_id_wallets_member_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."wallets"("member_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -291,6 +393,18 @@ CREATE INDEX "members_family_id_index" ON "members" USING btree ("family_id");--
 CREATE INDEX "notifications_user_id_sequence_number_index" ON "notifications" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" IS NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication_key_user_id_index" ON "notifications" USING btree ("deduplication_key","user_id");--> statement-breakpoint
+CREATE INDEX "order_holders_family_id_index" ON "order_holders" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "orders_family_id_sequence_number_index" ON "orders" USING btree ("family_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "orders_user_id_index" ON "orders" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "orders_session_id_index" ON "orders" USING btree ("session_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_one_pending_per_family" ON "orders" USING btree ("family_id") WHERE "orders"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "orders_family_id_failed_at_index" ON "orders" USING btree ("family_id","failed_at") WHERE "orders"."failed_at" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "orders_expires_at_index" ON "orders" USING btree ("expires_at") WHERE "orders"."status" IN ('draft', 'pending');--> statement-breakpoint
+CREATE INDEX "charges_user_id_index" ON "charges" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "charges_next_lookup_at_index" ON "charges" USING btree ("next_lookup_at") WHERE "charges"."next_lookup_at" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "charges_needs_review_index" ON "charges" USING btree ("created_at") WHERE "charges"."status" = 'needs_review';--> statement-breakpoint
+CREATE INDEX "refunds_charge_id_index" ON "refunds" USING btree ("charge_id");--> statement-breakpoint
+CREATE INDEX "refunds_next_attempt_at_index" ON "refunds" USING btree ("next_attempt_at") WHERE "refunds"."status" <> 'succeeded';--> statement-breakpoint
 CREATE INDEX "plan_items_activity_id_index" ON "plan_items" USING btree ("activity_id");--> statement-breakpoint
 CREATE INDEX "plan_items_event_id_index" ON "plan_items" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "plan_items_member_id_index" ON "plan_items" USING btree ("member_id");--> statement-breakpoint
@@ -301,5 +415,6 @@ CREATE INDEX "purchases_member_id_sequence_number_index" ON "purchases" USING bt
 CREATE INDEX "purchases_member_id_venue_date_index" ON "purchases" USING btree ("member_id","venue_date");--> statement-breakpoint
 CREATE INDEX "purchases_authorized_index" ON "purchases" USING btree ("created_at") WHERE "purchases"."status" = 'authorized';--> statement-breakpoint
 CREATE INDEX "sessions_date_index" ON "sessions" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "tickets_member_id_index" ON "tickets" USING btree ("member_id") WHERE "tickets"."member_id" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "currency_transactions_category_index" ON "currency_transactions" USING btree ("member_id","category","sequence_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "currency_transactions_posting_id_type_index" ON "currency_transactions" USING btree ("posting_id","type");

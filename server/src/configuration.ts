@@ -19,6 +19,7 @@ const configurationSchema = databaseConfigurationSchema.extend({
   PROCESSOR_URL: httpUrlSchema,
   PROCESSOR_API_KEY: z.string().min(1),
   PROCESSOR_WEBHOOK_SECRET: z.string().min(1),
+  PROCESSOR_TIMEOUT_MS: z.coerce.number().int().min(100).max(10_000).default(10_000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(10).default(0),
   CORS_ORIGINS: z
     .string()

@@ -5,6 +5,8 @@ import type { Configuration } from './configuration.js';
 import { createDatabase, type PooledDatabase } from './db/database.js';
 import type { Mailer } from './integrations/mail/Mailer.js';
 import { createSmtpMailer } from './integrations/mail/smtpMailer.js';
+import { createHttpPaymentProcessor } from './integrations/payments/httpPaymentProcessor.js';
+import type { PaymentProcessor } from './integrations/payments/PaymentProcessor.js';
 import { LiveUpdateHub } from './modules/live-updates/LiveUpdateHub.js';
 
 /** All that the CLI provides. A use case that the CLI calls takes this instead of `Dependencies`. */
@@ -17,6 +19,7 @@ export interface Dependencies extends DatabaseDependencies {
   configuration: Configuration;
   logger: Logger;
   mailer: Mailer;
+  paymentProcessor: PaymentProcessor;
   rateLimiter: RateLimiter;
   liveUpdateHub: LiveUpdateHub;
 }
@@ -30,6 +33,7 @@ export function createDependencies(configuration: Configuration): Dependencies {
     database,
     clock: systemClock,
     mailer: createSmtpMailer(configuration.SMTP_URL, configuration.MAIL_FROM),
+    paymentProcessor: createHttpPaymentProcessor(configuration),
     rateLimiter: createRateLimiter(database.$client, configuration.HASH_SECRET),
     liveUpdateHub: new LiveUpdateHub(configuration.DATABASE_URL, logger),
   };

@@ -8,11 +8,13 @@ import { startHttpServer } from '../../src/http/httpServer.js';
 import type { Email } from '../../src/integrations/mail/Mailer.js';
 import { createRunnerOptions } from '../../src/jobs/jobRunner.js';
 import { createApiClient } from './apiClient.js';
+import { startTestProcessor } from './testProcessor.js';
 import { createTestClock, START_TIME } from './testClock.js';
 
 /**
- * Runs a server on a database of its own for the tests of one file. The clock and `sentEmails` reset before each
- * test. Jobs run only when a test calls `runQueuedJobs()` or `job.run(server.dependencies)`.
+ * Runs a server on a database of its own for the tests of one file. The clock, `sentEmails` and the scripts of the fake
+ * `processor` reset before each test.
+ * Jobs run only when a test calls `runQueuedJobs()` or `job.run(server.dependencies)`.
  */
 export function setUpTestServer(environment = {}) {
   const cleanUpCallbacks = [];
@@ -30,7 +32,7 @@ export function setUpTestServer(environment = {}) {
       PUBLIC_URL: 'http://127.0.0.1',
       SMTP_URL: 'smtp://127.0.0.1',
       MAIL_FROM: 'tickets@minikent.example',
-      PROCESSOR_URL: 'http://127.0.0.1',
+      PROCESSOR_URL: server.processorUrl,
       LOG_LEVEL: 'error',
       ...environment,
       ...instanceEnvironment,
@@ -45,6 +47,8 @@ export function setUpTestServer(environment = {}) {
   const server = {
     databaseUrl: '',
     url: '',
+    processorUrl: '',
+    processor: undefined as Awaited<ReturnType<typeof startTestProcessor>>['control'],
     dependencies: undefined as Dependencies,
     database: undefined as Dependencies['database'],
     anonymous: undefined as ReturnType<typeof createApiClient>,
@@ -58,6 +62,9 @@ export function setUpTestServer(environment = {}) {
   beforeAll(async () => {
     server.databaseUrl = await createTemporaryDatabase(inject('templateUrl'));
     cleanUpCallbacks.push(() => dropDatabase(server.databaseUrl));
+    const processor = await startTestProcessor();
+    cleanUpCallbacks.push(processor.stop);
+    Object.assign(server, { processor: processor.control, processorUrl: processor.url });
     const { url, dependencies } = await startInstance();
     Object.assign(server, { url, dependencies, database: dependencies.database, anonymous: createApiClient(url) });
   });
@@ -65,6 +72,7 @@ export function setUpTestServer(environment = {}) {
   beforeEach(() => {
     clock.set(START_TIME);
     sentEmails.length = 0;
+    server.processor.resetScripts();
   });
 
   afterAll(async () => {
