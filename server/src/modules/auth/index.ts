@@ -1,3 +1,5 @@
 import type { ServerModule } from '../ServerModule.js';
+import { purgeCredentialsJob } from './purgeCredentialsJob.js';
+import { authRoutes } from './routes.js';
 
-export const authModule: ServerModule = { routes: [] };
+export const authModule: ServerModule = { routes: authRoutes, jobs: [purgeCredentialsJob] };
