@@ -6,12 +6,8 @@ import { users } from '../auth/tables.js';
 import { membershipColumns, type Membership } from './access.js';
 import { families, members } from './tables.js';
 
-/** Returns the membership of a parent, and creates the family of a user who has none. */
-export async function ensureFamily(transaction: Transaction, caller: UserCaller, now: Date): Promise<Membership> {
-  if (caller.membership) return caller.membership;
-
-  // The user lock serializes this with another first write and with accepting an invite.
-  const { userId } = caller;
+/** Serializes the writes that give a user a family, and returns the membership as it is under that lock. */
+export async function lockUserMembership(transaction: Transaction, userId: string): Promise<Membership | null> {
   const [user] = await transaction
     .select({ id: users.id })
     .from(users)
@@ -20,6 +16,15 @@ export async function ensureFamily(transaction: Transaction, caller: UserCaller,
   if (!user) throw new ApiError('unauthorized');
 
   const [membership] = await transaction.select(membershipColumns).from(members).where(eq(members.userId, userId));
+  return membership ?? null;
+}
+
+/** Returns the membership of a parent, and creates the family of a user who has none. */
+export async function ensureFamily(transaction: Transaction, caller: UserCaller, now: Date): Promise<Membership> {
+  if (caller.membership) return caller.membership;
+
+  const { userId } = caller;
+  const membership = await lockUserMembership(transaction, userId);
   if (membership?.role === 'adult') throw new ApiError('forbidden');
   if (membership) return membership;
 

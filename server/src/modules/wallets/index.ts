@@ -1,3 +1,4 @@
 import type { ServerModule } from '../ServerModule.js';
+import { walletRoutes } from './routes.js';
 
-export const walletsModule: ServerModule = { routes: [] };
+export const walletsModule: ServerModule = { routes: walletRoutes };

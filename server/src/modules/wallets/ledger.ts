@@ -63,3 +63,17 @@ export async function creditEntryGrant(transaction: Transaction, grant: EntryGra
   });
   await publishChildUpdate(transaction, { id: memberId, familyId }, ['wallets']);
 }
+
+/** Returns a row of an earlier posting with its wallet's current balance. The rows are gone once the child is removed. */
+export async function getPostingEntry(
+  transaction: Transaction,
+  postingId: string,
+): Promise<{ memberId: string; at: Date; balance: number }> {
+  const [entry] = await transaction
+    .select({ memberId: wallets.memberId, at: currencyTransactions.at, balance: wallets.balance })
+    .from(currencyTransactions)
+    .innerJoin(wallets, eq(wallets.memberId, currencyTransactions.memberId))
+    .where(eq(currencyTransactions.postingId, postingId));
+  if (!entry) throw new ApiError('not_found', { postingId });
+  return entry;
+}

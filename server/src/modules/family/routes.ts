@@ -1,0 +1,145 @@
+import { idParamsSchema } from '../../common/schemas.js';
+import { createScopeAccess, parentAccess, userAccess } from '../../http/access.js';
+import { defineRoute } from '../../http/defineRoute.js';
+import { acceptInvite } from './acceptInvite.js';
+import { createChild } from './createChild.js';
+import { createInvite, listOpenInvites, revokeInvite } from './invites.js';
+import { listMembers } from './readMembers.js';
+import { removeMember } from './removeMember.js';
+import {
+  acceptInviteSchema,
+  createChildSchema,
+  createInviteSchema,
+  inviteListSchema,
+  inviteSchema,
+  memberListSchema,
+  memberSchema,
+  removeMemberQuerySchema,
+  updateMemberSchema,
+  wristbandParamsSchema,
+} from './schemas.js';
+import { updateMember } from './updateMember.js';
+import { releaseWristband } from './wristbands.js';
+
+export const familyRoutes = [
+  defineRoute({
+    operationId: 'listMembers',
+    method: 'get',
+    path: '/members',
+    summary: 'List the adults of the family and the children that the caller may see',
+    tag: 'app',
+    access: userAccess,
+    response: { status: 200, schema: memberListSchema },
+    handle: async ({ dependencies: { database, clock }, caller }) => ({
+      items: await listMembers(database, caller.membership, clock.now()),
+    }),
+  }),
+  defineRoute({
+    operationId: 'createMember',
+    method: 'post',
+    path: '/members',
+    summary: 'Add a child, who is hidden from adults until a parent allows it',
+    tag: 'app',
+    access: parentAccess,
+    body: createChildSchema,
+    idempotencyKey: 'optional',
+    response: { status: 201, schema: memberSchema },
+    errorCodes: ['child_limit_reached', 'wristband_in_use', 'rate_limited'],
+    handle: ({ dependencies, caller, body, idempotency }) => createChild(dependencies, caller, body, idempotency),
+  }),
+  defineRoute({
+    operationId: 'updateMember',
+    method: 'patch',
+    path: '/members/:id',
+    summary: "Edit a child's profile, or an adult's role, daily limit and visible children",
+    tag: 'app',
+    access: parentAccess,
+    params: idParamsSchema,
+    body: updateMemberSchema,
+    response: { status: 200, schema: memberSchema },
+    errorCodes: ['not_found', 'account_owner_protected', 'wristband_in_use', 'rate_limited'],
+    handle: ({ dependencies, caller, params, body }) => updateMember(dependencies, caller, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'removeMember',
+    method: 'delete',
+    path: '/members/:id',
+    summary: "Remove a member, or leave the family by passing the caller's own member id",
+    tag: 'app',
+    access: userAccess,
+    params: idParamsSchema,
+    query: removeMemberQuerySchema,
+    response: { status: 204 },
+    errorCodes: ['not_found', 'forbidden', 'account_owner_protected'],
+    handle: ({ dependencies, caller, params, query }) =>
+      removeMember(dependencies, caller, params.id, query.balanceTargetMemberId),
+  }),
+  defineRoute({
+    operationId: 'listInvites',
+    method: 'get',
+    path: '/invites',
+    summary: "List the family's open invites",
+    tag: 'app',
+    access: parentAccess,
+    response: { status: 200, schema: inviteListSchema },
+    handle: async ({ dependencies: { database, clock }, caller }) => ({
+      items: await listOpenInvites(database, caller.membership, clock.now()),
+    }),
+  }),
+  defineRoute({
+    operationId: 'createInvite',
+    method: 'post',
+    path: '/invites',
+    summary: 'Create a single-use invite code. role=adult requires spendLimitDaily',
+    tag: 'app',
+    access: parentAccess,
+    body: createInviteSchema,
+    idempotencyKey: 'optional',
+    response: { status: 201, schema: inviteSchema },
+    errorCodes: ['adult_limit_reached', 'invite_not_found', 'rate_limited'],
+    handle: ({ dependencies, caller, body, idempotency }) => createInvite(dependencies, caller, body, idempotency),
+  }),
+  defineRoute({
+    operationId: 'acceptInvite',
+    method: 'post',
+    path: '/invites/accept',
+    summary: 'Join a family with an invite code',
+    tag: 'app',
+    access: userAccess,
+    body: acceptInviteSchema,
+    idempotencyKey: 'optional',
+    response: { status: 200, schema: memberSchema },
+    errorCodes: [
+      'invite_not_found',
+      'invite_expired',
+      'already_family_member',
+      'family_has_other_members',
+      'family_has_tickets',
+      'rate_limited',
+    ],
+    handle: ({ dependencies, caller, body, idempotency }) => acceptInvite(dependencies, caller, body.code, idempotency),
+  }),
+  defineRoute({
+    operationId: 'revokeInvite',
+    method: 'delete',
+    path: '/invites/:id',
+    summary: 'Revoke an invite',
+    tag: 'app',
+    access: parentAccess,
+    params: idParamsSchema,
+    response: { status: 204 },
+    errorCodes: ['not_found'],
+    handle: ({ dependencies, caller, params }) => revokeInvite(dependencies, caller, params.id),
+  }),
+  defineRoute({
+    operationId: 'releaseWristband',
+    method: 'delete',
+    path: '/venue/wristbands/:code',
+    summary: 'Unlink a wristband at the exit. The balance stays with the child',
+    tag: 'venue',
+    access: createScopeAccess('gate'),
+    params: wristbandParamsSchema,
+    response: { status: 204 },
+    handle: ({ dependencies, params }) => releaseWristband(dependencies, params.code),
+  }),
+];
