@@ -11,6 +11,7 @@ export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost:54
 export const PORT = Number(process.env.PORT ?? 4000);
 export const FAKES_PORT = Number(process.env.FAKES_PORT ?? 4100);
 export const SMTP_PORT = Number(process.env.SMTP_PORT ?? 4125);
+export const EXPO_PORT = Number(process.env.EXPO_PORT ?? 8081);
 
 /** The keys that the fake processor accepts, and the server's hash key. They protect nothing real. */
 export const DEV_SECRETS = {

@@ -6,6 +6,9 @@ import type { Logger } from '../common/logger.js';
 import type { DatabaseConfiguration } from '../configuration.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const MAX_ATTEMPT_COUNT = 3;
+const DEADLOCK_DETECTED = '40P01';
+const FOREIGN_KEY_VIOLATION = '23503';
 
 /** Releases the row locks of an instance that froze or lost its network inside a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
@@ -39,11 +42,7 @@ export function createDatabase(configuration: DatabaseConfiguration, logger: Log
 /** One Drizzle instance per connection lets `definePreparedQuery` reuse its queries across transactions. */
 const transactionsByClient = new WeakMap<pg.PoolClient, Transaction>();
 
-/**
- * Runs `callback` at READ COMMITTED. Inside it, query only through `transaction`, make no network call, and lock rows
- * in the order that docs/architecture.md lists.
- */
-export async function runTransaction<Result>(
+async function attemptTransaction<Result>(
   database: PooledDatabase,
   callback: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
@@ -67,12 +66,34 @@ export async function runTransaction<Result>(
   }
 }
 
+/**
+ * Runs `callback` at READ COMMITTED. Inside it, query only through `transaction`, make no network call, and lock rows
+ * in the order that docs/architecture.md lists. A cascading delete locks in PostgreSQL's own order, so a deadlock
+ * remains possible; its victim runs again.
+ */
+export async function runTransaction<Result>(
+  database: PooledDatabase,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  for (let attemptNumber = 1; ; attemptNumber++) {
+    try {
+      return await attemptTransaction(database, callback);
+    } catch (error) {
+      if (findDatabaseError(error)?.code !== DEADLOCK_DETECTED || attemptNumber === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
+}
+
+function findDatabaseError(error: unknown): pg.DatabaseError | null {
+  return error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError ? error.cause : null;
+}
+
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
-  return (
-    error instanceof DrizzleQueryError &&
-    error.cause instanceof pg.DatabaseError &&
-    error.cause.constraint === constraintName
-  );
+  return findDatabaseError(error)?.constraint === constraintName;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return findDatabaseError(error)?.code === FOREIGN_KEY_VIOLATION;
 }
 
 /** For statements that always return a row, such as `INSERT … RETURNING`. */

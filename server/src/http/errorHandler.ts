@@ -2,12 +2,15 @@ import type { ErrorRequestHandler } from 'express';
 import { z } from 'zod';
 import { ApiError, createValidationError } from '../common/ApiError.js';
 import type { Logger } from '../common/logger.js';
+import { isForeignKeyViolation } from '../db/database.js';
 
 /** What Express and its body parsers throw for a malformed URL, encoding or body. */
 const clientErrorSchema = z.object({ status: z.number().min(400).max(499), message: z.string() });
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  // A user, family or child that the request refers to was deleted after the request checked it.
+  if (isForeignKeyViolation(error)) return new ApiError('not_found');
 
   const clientError = clientErrorSchema.safeParse(error).data;
   if (!clientError) return new ApiError('internal_error');

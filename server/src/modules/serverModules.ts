@@ -4,6 +4,7 @@ import { catalogModule } from './catalog/index.js';
 import { familyModule } from './family/index.js';
 import { healthModule } from './health/index.js';
 import { liveUpdatesModule } from './live-updates/index.js';
+import { maintenanceModule } from './maintenance/index.js';
 import { notificationsModule } from './notifications/index.js';
 import { ordersModule } from './orders/index.js';
 import { paymentsModule } from './payments/index.js';
@@ -33,6 +34,7 @@ export const serverModules = [
   paymentsModule,
   apiKeysModule,
   healthModule,
+  maintenanceModule,
 ];
 
 export const routes = serverModules.flatMap((serverModule) => serverModule.routes);
