@@ -12,6 +12,7 @@ import { authSlice } from './authSlice';
 import { mapPositionSlice } from './mapPositionSlice';
 import { pendingLinkSlice } from './pendingLinkSlice';
 import { pendingOrderSlice } from './pendingOrderSlice';
+import { planDateSlice } from './planDateSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { queryCacheSlice, ticketCacheSlice } from './queryCacheSlices';
 
@@ -32,6 +33,7 @@ function createRootReducer() {
   return combineReducers({
     auth: authSlice.reducer,
     pendingLink: pendingLinkSlice.reducer,
+    planDate: planDateSlice.reducer,
     preferences: persistSlice(preferencesSlice),
     pendingOrder: persistSlice(pendingOrderSlice),
     mapPosition: persistSlice(mapPositionSlice),

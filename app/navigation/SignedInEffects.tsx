@@ -1,5 +1,6 @@
 import { useNotificationDelivery } from '@/components/inbox/useNotificationDelivery';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useReminderSync } from '@/hooks/useReminderSync';
 
 import { usePendingLink } from './usePendingLink';
 
@@ -7,6 +8,7 @@ import { usePendingLink } from './usePendingLink';
 export function SignedInEffects(): null {
   usePendingLink();
   useLiveUpdates();
+  useReminderSync();
   useNotificationDelivery();
   return null;
 }

@@ -58,20 +58,11 @@ export function createEventItem(event: VenueEvent, assignment: Assignment): Plan
   };
 }
 
-/** The sort is stable, so items that start together keep their relative order. */
+/** `order` decides only between items that start together. The result is renumbered. */
 export function sortPlanItems(items: PlanItem[]): PlanItem[] {
   return [...items]
-    .sort((first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt))
+    .sort((first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt) || first.order - second.order)
     .map((item, order) => ({ ...item, order }));
-}
-
-export function removePlanItems(items: PlanItem[], removedItems: PlanItem[]): PlanItem[] {
-  return items.filter((item) => !removedItems.some(({ id }) => id === item.id));
-}
-
-/** Adds `changedItems` or replaces the items with their ids, so that applying an edit twice equals applying it once. */
-export function upsertPlanItems(items: PlanItem[], changedItems: PlanItem[]): PlanItem[] {
-  return [...removePlanItems(items, changedItems), ...changedItems];
 }
 
 export function findItemsByReference(items: PlanItem[], refType: PlanItem['refType'], refId: string): PlanItem[] {

@@ -85,7 +85,7 @@ export function reorderPlanItems(items: PlanItem[], request: ReorderRequest): Pl
   }
 
   const reorderedItems = sortPlanItems(
-    requestedItems.map((item) => rescheduledItems.find(({ id }) => id === item.id) ?? item),
+    requestedItems.map((item, order) => ({ ...(rescheduledItems.find(({ id }) => id === item.id) ?? item), order })),
   );
   return reorderedItems[targetIndex]?.id === movedItem.id ? reorderedItems : null;
 }

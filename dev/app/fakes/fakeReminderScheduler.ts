@@ -1,10 +1,22 @@
-import type { ReminderScheduler } from '@/services/reminderScheduler';
+import type { Reminder, ReminderScheduler } from '@/services/reminderScheduler';
 
 export interface FakeReminderScheduler extends ReminderScheduler {
-  scheduledReminders: unknown[];
+  scheduledReminders: Reminder[];
+  exactAlarmSettingsOpenCount: number;
 }
 
 export function createFakeReminderScheduler(): FakeReminderScheduler {
-  const scheduledReminders: unknown[] = [];
-  return { scheduledReminders, cancelAll: async () => void scheduledReminders.splice(0) };
+  const scheduler: FakeReminderScheduler = {
+    scheduledReminders: [],
+    exactAlarmSettingsOpenCount: 0,
+    needsExactAlarmPermission: false,
+    async replaceAll(reminders) {
+      scheduler.scheduledReminders = reminders;
+    },
+    cancelAll: () => scheduler.replaceAll([]),
+    async openExactAlarmSettings() {
+      scheduler.exactAlarmSettingsOpenCount += 1;
+    },
+  };
+  return scheduler;
 }

@@ -7,7 +7,8 @@ import type { DatabaseDependencies } from '../../dependencies.js';
 import type { UserCaller } from '../auth/authenticateUser.js';
 import { activities, events } from '../catalog/tables.js';
 import { ensureFamily } from '../family/ensureFamily.js';
-import { families, members } from '../family/tables.js';
+import { lockFamilyAsParent } from '../family/lockFamily.js';
+import { members } from '../family/tables.js';
 import { publishUpdate } from '../live-updates/liveUpdate.js';
 import { getPlan } from './readPlans.js';
 import type { Plan, PlanItemInput, SavePlanRequest } from './schemas.js';
@@ -17,16 +18,6 @@ export const MAX_PLAN_DAYS_AHEAD = 366;
 
 /** Over all of a family's plans from today on, which the app reads in one response. */
 export const MAX_UPCOMING_ITEM_COUNT = 600;
-
-/** Serializes the family's saves with each other and with the deletion of the family. */
-async function lockFamily(transaction: Transaction, familyId: string): Promise<void> {
-  const [family] = await transaction
-    .select({ id: families.id })
-    .from(families)
-    .where(eq(families.id, familyId))
-    .for('no key update');
-  if (!family) throw new ApiError('not_found');
-}
 
 async function lockAssignedChildren(transaction: Transaction, familyId: string, items: PlanItemInput[]): Promise<void> {
   const memberIds = [...new Set(items.flatMap(({ memberId }) => memberId ?? []))];
@@ -121,7 +112,7 @@ export async function savePlan(
   return runTransaction(database, async (transaction) => {
     const membership = await ensureFamily(transaction, caller, now);
     const { familyId } = membership;
-    await lockFamily(transaction, familyId);
+    await lockFamilyAsParent(transaction, membership);
 
     const currentPlan = await getPlan(transaction, { membership }, date);
     if (currentPlan.version !== version) {
