@@ -3,7 +3,10 @@ import { createListSchema, dateSchema, instantSchema, timeSchema } from '../../c
 
 const MAX_CAPACITY = 100_000;
 
-export const capacitySchema = z.int().min(0).max(MAX_CAPACITY);
+/** In the order of `Date.getUTCDay`. */
+export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
+
+const capacitySchema = z.int().min(0).max(MAX_CAPACITY);
 
 export const sessionSchema = z
   .object({
@@ -40,6 +43,23 @@ export const sessionRequestSchema = z
 
 export const sessionUpdateSchema = sessionRequestSchema.partial().meta({ id: 'SessionUpdate' });
 
+export const sessionScheduleSchema = z
+  .strictObject({
+    firstDate: dateSchema,
+    lastDate: dateSchema,
+    weekdays: z
+      .array(z.enum(WEEKDAYS))
+      .min(1)
+      .max(WEEKDAYS.length)
+      .default([...WEEKDAYS]),
+    excludedDates: z.array(dateSchema).max(366).default([]),
+    startTime: timeSchema,
+    endTime: timeSchema,
+    capacity: capacitySchema,
+  })
+  .meta({ id: 'SessionSchedule' });
+
+export type SessionSchedule = z.output<typeof sessionScheduleSchema>;
 export type Session = z.output<typeof sessionSchema>;
 export type DayAvailability = z.output<typeof dayAvailabilitySchema>;
 export type SessionRequest = z.output<typeof sessionRequestSchema>;
