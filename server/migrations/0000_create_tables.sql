@@ -293,6 +293,7 @@ CREATE TABLE "purchases" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "purchases_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"member_id" uuid,
+	"charge_id" uuid,
 	"amount_kurus" integer NOT NULL,
 	"merchant_point" text NOT NULL,
 	"items" jsonb NOT NULL,
@@ -303,6 +304,7 @@ CREATE TABLE "purchases" (
 	"venue_date" date NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"refunded_at" timestamp with time zone,
+	CONSTRAINT "purchases_chargeId_unique" UNIQUE("charge_id"),
 	CONSTRAINT "purchases_amount_positive" CHECK ("purchases"."amount_kurus" > 0),
 	CONSTRAINT "purchases_declined_has_reason" CHECK (("purchases"."status" = 'declined') = ("purchases"."decline_reason" IS NOT NULL)),
 	CONSTRAINT "purchases_refunded_has_time" CHECK (("purchases"."status" = 'refunded') = ("purchases"."refunded_at" IS NOT NULL))
@@ -394,6 +396,7 @@ ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_member_id_members_id_fk" FOR
 ALTER TABLE "plans" ADD CONSTRAINT "plans_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_codes" ADD CONSTRAINT "payment_codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "currency_transactions" ADD CONSTRAINT "currency_transactions_member_id_wallets_member_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."wallets"("member_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

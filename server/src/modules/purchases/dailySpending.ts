@@ -7,19 +7,16 @@ import { purchases } from './tables.js';
 /** Declined and refunded purchases count toward neither the daily limit nor the daily totals. */
 export const isSpending = sql`${purchases.status} IN ('authorized', 'captured')`;
 
+/** Takes the placeholder `memberIds`. */
+export const belongsToMembers = sql`${purchases.memberId} = ANY(${sql.placeholder('memberIds')})`;
+
 export const spentKurus = sql`sum(${purchases.amountKurus})`.mapWith(Number);
 
 const selectSpending = definePreparedQuery('select_daily_spending', (database) =>
   database
     .select({ memberId: sql<string>`${purchases.memberId}`, spentKurus })
     .from(purchases)
-    .where(
-      and(
-        sql`${purchases.memberId} = ANY(${sql.placeholder('memberIds')})`,
-        eq(purchases.venueDate, sql.placeholder('venueDate')),
-        isSpending,
-      ),
-    )
+    .where(and(belongsToMembers, eq(purchases.venueDate, sql.placeholder('venueDate')), isSpending))
     .groupBy(purchases.memberId),
 );
 

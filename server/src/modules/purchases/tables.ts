@@ -1,15 +1,16 @@
 import { sql } from 'drizzle-orm';
 import { bigint, check, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns.js';
+import { DECLINE_REASONS } from '../../integrations/payments/PaymentProcessor.js';
 import { members } from '../family/tables.js';
+import { charges } from '../payments/tables.js';
 
 export const PURCHASE_STATUSES = ['authorized', 'captured', 'declined', 'refunded'] as const;
 
 export const PURCHASE_DECLINE_REASONS = [
   'daily_limit_reached',
   'no_payment_method',
-  'card_authentication_required',
-  'card_declined',
+  ...DECLINE_REASONS,
   'processor_timeout',
   'processor_unavailable',
 ] as const;
@@ -41,6 +42,10 @@ export const purchases = pgTable(
     /** Orders the history and is the receipt number. */
     sequenceNumber: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
     memberId: uuid().references(() => members.id, { onDelete: 'set null' }),
+    /** Null for a purchase that was declined before any card was charged. */
+    chargeId: uuid()
+      .unique()
+      .references(() => charges.id),
     amountKurus: integer().notNull(),
     merchantPoint: text().notNull(),
     items: jsonb().$type<PurchaseItem[]>().notNull(),
