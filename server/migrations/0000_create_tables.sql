@@ -282,6 +282,14 @@ CREATE TABLE "plans" (
 	CONSTRAINT "plans_one_per_family_and_date" UNIQUE("family_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "erasure_records" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"channel" text NOT NULL,
+	"scope" text NOT NULL,
+	"child_count" integer NOT NULL,
+	"erased_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "payment_codes" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -432,6 +440,7 @@ CREATE INDEX "plan_items_activity_id_index" ON "plan_items" USING btree ("activi
 CREATE INDEX "plan_items_event_id_index" ON "plan_items" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "plan_items_member_id_index" ON "plan_items" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "plans_date_index" ON "plans" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "erasure_records_erased_at_index" ON "erasure_records" USING btree ("erased_at");--> statement-breakpoint
 CREATE INDEX "payment_codes_member_id_index" ON "payment_codes" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "payment_codes_expires_at_index" ON "payment_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "purchases_member_id_sequence_number_index" ON "purchases" USING btree ("member_id","sequence_number");--> statement-breakpoint

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { consentRecords, users } from '../../src/modules/auth/tables.js';
-import { LEGAL_TEXT_VERSION } from '../../src/modules/privacy/legalTextVersion.js';
+import { LEGAL_TEXT_VERSION } from '../../src/modules/privacy/legal/legalTextVersion.js';
 import { createEmailAddress, createWrongCode, postSignUp, requestCode, signUpUser } from '../support/accounts.js';
 import { setUpTestServer } from '../support/testServer.js';
 

@@ -1,5 +1,5 @@
 import type { Transaction } from '../../db/database.js';
-import { LEGAL_TEXT_VERSION } from '../privacy/legalTextVersion.js';
+import { LEGAL_TEXT_VERSION } from '../privacy/legal/legalTextVersion.js';
 import { CONSENT_PURPOSES, consentRecords } from './tables.js';
 
 type Consents = Partial<Record<(typeof CONSENT_PURPOSES)[number], boolean>>;
