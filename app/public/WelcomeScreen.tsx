@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Welcome } from '@/components/auth/Welcome';
+
+export function WelcomeScreen(): ReactElement {
+  return <Welcome />;
+}
