@@ -1,3 +1,6 @@
+import { ChildWalletScreen } from '@/app/authenticated/ChildWalletScreen';
+import { TransferScreen } from '@/app/authenticated/TransferScreen';
+
 import type { StackScreens } from '../types';
 
 export type WalletsParamList = {
@@ -5,4 +8,7 @@ export type WalletsParamList = {
   Transfer: { sourceMemberId?: string } | undefined;
 };
 
-export const walletsScreens: StackScreens<WalletsParamList> = {};
+export const walletsScreens: StackScreens<WalletsParamList> = {
+  ChildWallet: { component: ChildWalletScreen },
+  Transfer: { component: TransferScreen },
+};

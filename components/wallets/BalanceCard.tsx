@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { toVenueDate } from '@/helpers/dates/venueTime';
+import type { ChildWithBalance } from '@/helpers/wallets/childWithBalance';
+import { useCountingValue } from '@/hooks/useCountingValue';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
+import { Avatar } from '@/shared/components/Avatar';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Gradient } from '@/shared/components/Gradient';
+import { Illustration } from '@/shared/components/Illustration';
+import { Text } from '@/shared/components/Text';
+
+interface BalanceCardProps {
+  child: ChildWithBalance;
+  /** Epoch milliseconds. */
+  syncedAt: number;
+  /** Omitted when there is no other child to transfer to. */
+  onTransfer?: () => void;
+}
+
+export function BalanceCard({ child, syncedAt, onTransfer }: BalanceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, formatTime, formatDateTime } = useFormatters();
+  const isOnline = useIsOnline();
+  const shownBalance = useCountingValue(child.balance);
+  const isSyncedToday = toVenueDate(syncedAt) === toVenueDate(useNow());
+  const syncLabel = t('wallets.updatedAt', { time: isSyncedToday ? formatTime(syncedAt) : formatDateTime(syncedAt) });
+
+  return (
+    <Card padding={0}>
+      <Gradient variant="mino" style={styles.content}>
+        <Illustration name="mino-coin" width="46%" style={styles.largeCoin} />
+        <Illustration name="mino-coin" width={34} style={styles.smallCoin} />
+        <View
+          accessible
+          role="group"
+          aria-label={`${t('wallets.balance', { amount: formatNumber(child.balance) })}, ${syncLabel}`}
+          style={styles.summary}
+        >
+          <Avatar avatarId={child.avatarId} size={60} ringColor="white" />
+          <View style={styles.texts}>
+            <Text variant="amount" color="onMino" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+              {formatNumber(shownBalance)}
+            </Text>
+            <Text variant="caption" color="onMino">
+              {t('wallets.unitAndSync', { syncLabel })}
+            </Text>
+          </View>
+        </View>
+        {onTransfer && (
+          <Button
+            variant="onMino"
+            icon="swap-horizontal"
+            isCompact
+            label={t('wallets.transferAction')}
+            isDisabled={!isOnline}
+            onPress={onTransfer}
+            style={styles.action}
+          />
+        )}
+      </Gradient>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', gap: spacing.md, minHeight: 128, padding: spacing.lg },
+  largeCoin: { position: 'absolute', right: '-11%', bottom: -36, transform: [{ rotate: '14deg' }] },
+  smallCoin: { position: 'absolute', top: spacing.md, right: '24%', transform: [{ rotate: '-16deg' }] },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  action: { alignSelf: 'flex-start', minWidth: '54%' },
+});

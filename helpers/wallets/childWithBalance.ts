@@ -1,0 +1,3 @@
+import type { Child } from '@/helpers/family/members';
+
+export type ChildWithBalance = Child & { balance: number };

@@ -1,0 +1,29 @@
+import { parseMinoAmount } from '@/helpers/amounts/parseAmount';
+import type { Language } from '@/locales';
+
+export type TransferAmountError = 'empty' | 'notANumber' | 'notWhole' | 'belowMinimum' | 'aboveBalance' | 'noBalance';
+
+export type TransferAmount = { amount: number; error: null } | { amount: number | null; error: TransferAmountError };
+
+/** A transfer moves a whole number from 1 to `sourceBalance`. */
+export function validateTransferAmount(text: string, sourceBalance: number, language: Language): TransferAmount {
+  const parsed = parseMinoAmount(text, language);
+  if ('error' in parsed) {
+    const errors = {
+      empty: 'empty',
+      not_a_number: 'notANumber',
+      not_whole: 'notWhole',
+      ambiguous: 'notWhole',
+    } as const;
+    return { amount: null, error: errors[parsed.error] };
+  }
+
+  const amount = parsed.value;
+  if (amount < 1) {
+    return { amount, error: 'belowMinimum' };
+  }
+  if (amount > sourceBalance) {
+    return { amount, error: sourceBalance === 0 ? 'noBalance' : 'aboveBalance' };
+  }
+  return { amount, error: null };
+}
