@@ -13,7 +13,7 @@
       <h1>Minikent control page</h1>
       <p>
         Stands in for the venue's devices, the card processor and the mailbox.
-        <a href="/venue/station-signs" target="_blank">Print the station signs</a>
+        <a href="/venue/signs" target="_blank">Print the station signs</a>
       </p>
     </header>
     <main>
