@@ -1,3 +1,6 @@
 import type { ServerModule } from '../ServerModule.js';
+import { sessionCancellationJob } from './cancelSession.js';
+import { orderExpiryJob } from './expiryJob.js';
+import { orderRoutes } from './routes.js';
 
-export const ordersModule: ServerModule = { routes: [] };
+export const ordersModule: ServerModule = { routes: orderRoutes, jobs: [orderExpiryJob, sessionCancellationJob] };

@@ -7,6 +7,7 @@ import {
   localizedTextSchema,
   slugSchema,
   timeSchema,
+  typedCodeSchema,
 } from '../../common/schemas.js';
 import { TICKET_KINDS } from '../catalog/tables.js';
 import { cardSchema } from '../payments/schemas.js';
@@ -47,6 +48,10 @@ export const paymentRequestSchema = z
 export const refundRequestSchema = z
   .object({ reason: z.string().trim().min(1).max(500) })
   .meta({ id: 'OrderRefundRequest' });
+
+export const orderNumberQuerySchema = z.object({
+  orderNumber: typedCodeSchema.regex(/^(MK)?\d{1,15}$/, 'Expected an order number such as MK-20418'),
+});
 
 const holderSchema = z
   .object({

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, check, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, check, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { LocalizedText } from '../../common/localization.js';
 import { instant } from '../../db/columns.js';
 import { users } from '../auth/tables.js';
@@ -42,7 +42,7 @@ export const orders = pgTable(
   'orders',
   {
     id: uuid().primaryKey(),
-    sequenceNumber: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity({ startWith: 10_001 }),
+    sequenceNumber: bigint({ mode: 'number' }).notNull().unique().generatedAlwaysAsIdentity({ startWith: 10_001 }),
     familyId: uuid().references(() => families.id, { onDelete: 'set null' }),
     /** The creator of a draft; from the start of the payment, the payer. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
@@ -59,8 +59,6 @@ export const orders = pgTable(
       .references(() => charges.id),
     /** The back office's reason for a refund. Never shown in the app. */
     refundNote: text(),
-    /** True when account deletion voided the tickets and freed the seats of a paid order without a refund. */
-    isForfeited: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     /** The end of the draft, or of the seat reservation of a pending order. */
     expiresAt: instant().notNull(),

@@ -8,6 +8,7 @@ import {
   typedCodeSchema,
 } from '../../common/schemas.js';
 import { TICKET_KINDS } from '../catalog/tables.js';
+import { wristbandCodeSchema } from '../family/schemas.js';
 
 const ticketSchema = z
   .object({
@@ -39,7 +40,7 @@ export const checkInRequestSchema = z
   .object({
     qrPayload: z.string().trim().min(1).max(512).optional(),
     ticketCode: typedCodeSchema.optional(),
-    wristbandCode: typedCodeSchema.optional(),
+    wristbandCode: wristbandCodeSchema.optional(),
   })
   .refine((request) => (request.qrPayload === undefined) !== (request.ticketCode === undefined), {
     path: ['qrPayload'],

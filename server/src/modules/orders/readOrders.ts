@@ -1,0 +1,145 @@
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { ApiError } from '../../common/ApiError.js';
+import { convertToLira } from '../../common/money.js';
+import { createPage, getPageBounds, type Page, type PageQuery } from '../../common/pagination.js';
+import type { Database } from '../../db/database.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
+import type { UserCaller } from '../auth/authenticateUser.js';
+import { users } from '../auth/tables.js';
+import { venueSettings } from '../catalog/tables.js';
+import { members } from '../family/tables.js';
+import { charges } from '../payments/tables.js';
+import { sessions } from '../sessions/tables.js';
+import { formatOrderNumber } from './orderNumber.js';
+import type { Order } from './schemas.js';
+import { orderHolders, orders, type Holder } from './tables.js';
+
+export interface OrderViewer {
+  userId: string;
+  /** Null for a user without a family, who has no orders. */
+  familyId: string | null;
+}
+
+type ProfilesByMemberId = Record<string, { name: string; avatarId: string }>;
+
+const profilesByMemberId = sql<ProfilesByMemberId | null>`(
+  SELECT json_object_agg(member.id, json_build_object(
+    'name', coalesce(member.name, account.display_name), 'avatarId', coalesce(member.avatar_id, account.avatar_id)))
+  FROM ${members} AS member LEFT JOIN ${users} AS account ON account.id = member.user_id
+  WHERE member.family_id = ${sql.placeholder('familyId')})`;
+
+function selectOrders(database: Database) {
+  return database
+    .select({
+      id: orders.id,
+      sequenceNumber: orders.sequenceNumber,
+      userId: orders.userId,
+      sessionId: orders.sessionId,
+      lines: orders.lines,
+      totalKurus: orders.totalKurus,
+      status: orders.status,
+      failureReason: orders.failureReason,
+      chargeId: orders.chargeId,
+      createdAt: orders.createdAt,
+      expiresAt: orders.expiresAt,
+      paidAt: orders.paidAt,
+      refundedAt: orders.refundedAt,
+      date: sessions.date,
+      startTime: sessions.startTime,
+      endTime: sessions.endTime,
+      startsAt: sessions.startsAt,
+      endsAt: sessions.endsAt,
+      paymentUrl: charges.paymentUrl,
+      cardBrand: charges.cardBrand,
+      cardLast4: charges.cardLast4,
+      holdersByLine: orderHolders.holdersByLine,
+      profilesByMemberId,
+      entryGrantAmount: sql<number>`coalesce((SELECT entry_grant_amount FROM ${venueSettings}), 0)`,
+    })
+    .from(orders)
+    .innerJoin(sessions, eq(sessions.id, orders.sessionId))
+    .leftJoin(charges, eq(charges.id, orders.chargeId))
+    .leftJoin(orderHolders, eq(orderHolders.orderId, orders.id));
+}
+
+const isFamilyOrder = eq(orders.familyId, sql.placeholder('familyId'));
+
+const selectOrder = definePreparedQuery('select_order', (database) =>
+  selectOrders(database).where(and(eq(orders.id, sql.placeholder('orderId')), isFamilyOrder)),
+);
+
+/** A draft, open or expired, is not part of the history. */
+const selectOrderPage = definePreparedQuery('select_order_page', (database) =>
+  selectOrders(database)
+    .where(
+      and(
+        isFamilyOrder,
+        lt(orders.sequenceNumber, sql.placeholder('sequenceBound')),
+        sql`${orders.status} <> 'draft' AND ${orders.failureReason} IS DISTINCT FROM 'order_expired'`,
+      ),
+    )
+    .orderBy(desc(orders.sequenceNumber))
+    .limit(sql.placeholder('rowLimit')),
+);
+
+type OrderView = Awaited<ReturnType<typeof selectOrder>>[number];
+
+function serializeHolders(holders: Holder[], profiles: ProfilesByMemberId | null): Order['lines'][number]['holders'] {
+  return holders.flatMap((holder) => {
+    if (!holder.memberId) return [holder];
+    const profile = profiles?.[holder.memberId];
+    return profile ? [{ ...holder, ...profile }] : [];
+  });
+}
+
+function serializeOrder(row: OrderView, viewer: OrderViewer): Order {
+  return {
+    id: row.id,
+    orderNumber: formatOrderNumber(row.sequenceNumber),
+    userId: row.userId,
+    sessionId: row.sessionId,
+    session: {
+      id: row.sessionId,
+      date: row.date,
+      startTime: row.startTime,
+      endTime: row.endTime,
+      startsAt: row.startsAt.toISOString(),
+      endsAt: row.endsAt.toISOString(),
+    },
+    lines: row.lines.map(({ ticketTypeId, kind, name, qty, unitPriceKurus }, index) => ({
+      ticketTypeId,
+      kind,
+      name,
+      qty,
+      unitPriceTRY: convertToLira(unitPriceKurus),
+      holders: serializeHolders(row.holdersByLine?.[index] ?? [], row.profilesByMemberId),
+    })),
+    totalTRY: convertToLira(row.totalKurus),
+    status: row.status,
+    failureReason: row.failureReason,
+    // The form saves a card to the payer's account, so another parent does not get it.
+    paymentUrl: row.status === 'pending' && row.userId === viewer.userId ? row.paymentUrl : null,
+    paymentRef: row.chargeId,
+    card: row.cardBrand && row.cardLast4 ? { brand: row.cardBrand, last4: row.cardLast4 } : null,
+    entryGrantAmount: row.entryGrantAmount,
+    createdAt: row.createdAt.toISOString(),
+    expiresAt: row.expiresAt.toISOString(),
+    paidAt: row.paidAt?.toISOString() ?? null,
+    refundedAt: row.refundedAt?.toISOString() ?? null,
+  };
+}
+
+export function getOrderViewer({ userId, membership }: UserCaller): OrderViewer {
+  return { userId, familyId: membership?.familyId ?? null };
+}
+
+export async function readOrder(database: Database, viewer: OrderViewer, orderId: string): Promise<Order> {
+  const [row] = await selectOrder(database, { orderId, familyId: viewer.familyId });
+  if (!row) throw new ApiError('not_found', { orderId });
+  return serializeOrder(row, viewer);
+}
+
+export async function listOrders(database: Database, viewer: OrderViewer, query: PageQuery): Promise<Page<Order>> {
+  const rows = await selectOrderPage(database, { familyId: viewer.familyId, ...getPageBounds(query) });
+  return createPage(rows, query, (row) => serializeOrder(row, viewer));
+}
