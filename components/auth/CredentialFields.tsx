@@ -11,12 +11,12 @@ interface CredentialFieldProps<Values extends FieldValues> {
   label?: string;
   /** Runs on the keyboard's return key. */
   onSubmitEditing: () => void;
-  /** The last field's return key submits the form; the others keep the keyboard open for the next field. */
+  /** Every field but the last keeps the keyboard open for the next field. */
   isLast?: boolean;
 }
 
 const NEXT_FIELD_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
-const LAST_FIELD_PROPS = { returnKeyType: 'go' } as const;
+const LAST_FIELD_PROPS = { returnKeyType: 'done' } as const;
 
 export function NameField<Values extends FieldValues>({
   isLast,

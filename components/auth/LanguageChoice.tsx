@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LANGUAGE_NAMES, LANGUAGES } from '@/constants/languages';
+import { LANGUAGE_NAMES } from '@/constants/languages';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useLanguage } from '@/hooks/useLanguage';
+import { LANGUAGES } from '@/locales';
 import { playHaptic } from '@/services/haptics';
 import { Icon } from '@/shared/components/Icon';
 import { PressableScale } from '@/shared/components/PressableScale';

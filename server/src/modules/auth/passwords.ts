@@ -1,10 +1,9 @@
 import { dictionary } from '@zxcvbn-ts/language-common';
 import argon2 from 'argon2';
-import { eq } from 'drizzle-orm';
 import { ApiError } from '../../common/ApiError.js';
 import type { Dependencies } from '../../dependencies.js';
+import { findUserByEmail } from './findUserByEmail.js';
 import { PASSWORD_FAILURES_PER_EMAIL_AND_IP_ADDRESS } from './rateLimits.js';
-import { users } from './tables.js';
 
 /** OWASP's recommended argon2id parameters; `memoryCost` is in KiB. */
 const HASH_OPTIONS = { type: argon2.argon2id, memoryCost: 19_456, timeCost: 2, parallelism: 1 } as const;
@@ -31,7 +30,7 @@ export async function verifyPassword(
   const subject = `${email} ${ipAddress}`;
   await rateLimiter.consume(PASSWORD_FAILURES_PER_EMAIL_AND_IP_ADDRESS, subject);
 
-  const [user] = await database.select({ passwordHash: users.passwordHash }).from(users).where(eq(users.email, email));
+  const user = await findUserByEmail(database, email);
   if (!user) {
     await hashPassword(password);
     return null;

@@ -9,9 +9,10 @@ import type { Dependencies } from '../../dependencies.js';
 import { EMAIL_CODE_LENGTH } from './credentialSchemas.js';
 import { CODE_LIFETIME_MINUTES, deleteEmailCode, hashEmailCode, type HashedEmailCode } from './emailCodes.js';
 import { createCodeEmail } from './emails.js';
+import { findUserByEmail } from './findUserByEmail.js';
 import { CODES_PER_EMAIL } from './rateLimits.js';
 import type { CodeRequest } from './schemas.js';
-import { emailCodes, users } from './tables.js';
+import { emailCodes } from './tables.js';
 
 const RESEND_INTERVAL_SECONDS = 60;
 const DEFAULT_LANGUAGE: Language = 'tr';
@@ -21,7 +22,7 @@ function generateEmailCode(): string {
 }
 
 async function getAccountLanguage(database: Database, email: string): Promise<Language> {
-  const [user] = await database.select({ language: users.language }).from(users).where(eq(users.email, email));
+  const user = await findUserByEmail(database, email);
   return user?.language ?? DEFAULT_LANGUAGE;
 }
 

@@ -1,5 +1,9 @@
 import type { ServerModule } from '../ServerModule.js';
+import { pageRoutes } from './pages/routes.js';
 import { purgeErasureRecordsJob } from './purgeErasureRecordsJob.js';
 import { privacyRoutes } from './routes.js';
 
-export const privacyModule: ServerModule = { routes: privacyRoutes, jobs: [purgeErasureRecordsJob] };
+export const privacyModule: ServerModule = {
+  routes: [...privacyRoutes, ...pageRoutes],
+  jobs: [purgeErasureRecordsJob],
+};

@@ -6,6 +6,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { UserCaller } from '../auth/authenticateUser.js';
 import { consumeEmailCode, verifyEmailCode } from '../auth/emailCodes.js';
 import { confirmPassword } from '../auth/passwords.js';
+import { sendNoticeToFormerAddress } from '../auth/sendNoticeToFormerAddress.js';
 import { users } from '../auth/tables.js';
 import { publishUpdate } from '../live-updates/liveUpdate.js';
 import type { EmailContent } from '../notifications/emailJob.js';
@@ -34,7 +35,7 @@ export async function changeEmail(
   { email, code, password }: EmailChange,
   ipAddress: string,
 ): Promise<User> {
-  const { database, mailer, logger } = dependencies;
+  const { database } = dependencies;
   const previousUser = await getUser(database, userId);
   const confirmedHash = await confirmPassword(dependencies, { email: previousUser.email, password, ipAddress });
   const verifiedCode = await verifyEmailCode(dependencies, email, code);
@@ -51,11 +52,6 @@ export async function changeEmail(
     throw isConstraintViolation(error, 'users_email_unique') ? new ApiError('email_taken') : error;
   }
 
-  // The queue may not hold the previous address, so this notice is sent once, without delaying the response.
-  if (email !== previousUser.email) {
-    mailer
-      .send({ to: previousUser.email, ...emailChangedEmail[previousUser.language] })
-      .catch((error: unknown) => logger.error({ error }, 'Sending the email change notice failed'));
-  }
+  if (email !== previousUser.email) sendNoticeToFormerAddress(dependencies, previousUser, emailChangedEmail);
   return getUser(database, userId);
 }

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NotificationPermissionBanner } from '@/components/inbox/NotificationPermissionBanner';
+import { ExactAlarmBanner } from '@/components/plan/ExactAlarmBanner';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import type { User } from '@/services/api/generated';
+import { ListCard } from '@/shared/components/ListCard';
+import { SectionHeader } from '@/shared/components/SectionHeader';
+
+import { ConsentSwitchRow } from './ConsentSwitchRow';
+
+const ALERT_SWITCHES = [
+  { name: 'reminderAlertsEnabled', icon: 'bell-ring-outline' },
+  { name: 'eventAlertsEnabled', icon: 'calendar-star' },
+  { name: 'marketingConsent', icon: 'tag-heart-outline' },
+] as const;
+
+export function NotificationSection({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  const permission = useNotificationPermission();
+  const hasEnabledAlerts = ALERT_SWITCHES.some(({ name }) => user[name]);
+
+  return (
+    <>
+      <SectionHeader title={t('profile.notifications.title')} />
+      <ListCard>
+        {ALERT_SWITCHES.map(({ name, icon }) => (
+          <ConsentSwitchRow key={name} user={user} name={name} icon={icon} onEnable={() => void permission.request()} />
+        ))}
+      </ListCard>
+      {hasEnabledAlerts && <NotificationPermissionBanner />}
+      {user.reminderAlertsEnabled && permission.status === 'granted' && <ExactAlarmBanner />}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Localized } from '../../../common/localization.js';
+
+const en = {
+  languageName: 'English',
+  termsLink: 'Terms of use',
+  privacyLink: 'Privacy notice',
+  updatedOn: (date: string): string => `Last updated: ${date}`,
+  deletionTitle: 'Delete your account',
+  deletionIntroduction:
+    'You don’t need the app for this. We’ll email you a code, then show you what will be deleted before you confirm.',
+  retention: 'The law requires us to keep payment records for 10 years. They will no longer be linked to you.',
+  emailLabel: 'Your account’s email',
+  sendCode: 'Email me a code',
+  codeTitle: 'Check your email',
+  codeSentTo: (email: string): string => `We sent a 6-digit code to ${email}.`,
+  codeLabel: '6-digit code',
+  continue: 'Continue',
+  startAgain: 'Ask for a new code',
+  confirmationTitle: 'Delete your account?',
+  scope: {
+    account: 'This removes your account from Minikent and cannot be undone.',
+    membership: 'You leave the family, which keeps its profiles and tickets. This cannot be undone.',
+    family: 'This removes your whole family from Minikent and cannot be undone.',
+  },
+  children: (names: string): string => `Profiles and Minos are deleted: ${names}`,
+  otherAdults: (names: string): string => `Access to the family ends: ${names}`,
+  forfeitedTickets: (count: number): string => `Unused tickets cancelled without a refund: ${count}`,
+  refundedTickets: (count: number): string => `Tickets refunded to the parent who paid: ${count}`,
+  savedCards: (count: number): string => `Saved cards removed: ${count}`,
+  personalData: 'Your details, messages and history are deleted',
+  confirm: 'Delete for good',
+  cancel: 'Keep my account',
+  deletedTitle: 'Your account was deleted',
+  deletedMessage: 'Thank you for visiting Minikent. You are welcome back at any time.',
+  noAccountTitle: 'There is nothing to delete',
+  noAccountMessage: 'This email has no Minikent account.',
+  errors: {
+    invalidEmail: 'Enter an email like name@example.com.',
+    incorrectCode: 'That code isn’t right. Check the latest email.',
+    expiredCode: 'That code no longer works. Ask for a new one.',
+    rateLimited: 'Too many attempts. Please try again in an hour.',
+    unavailable: 'We can’t do this right now. Please try again in a moment.',
+  },
+};
+
+const tr: typeof en = {
+  languageName: 'Türkçe',
+  termsLink: 'Kullanım koşulları',
+  privacyLink: 'Aydınlatma metni',
+  updatedOn: (date) => `Son güncelleme: ${date}`,
+  deletionTitle: 'Hesabınızı silin',
+  deletionIntroduction:
+    'Bunun için uygulamaya gerek yok. E-postanıza bir kod göndereceğiz; onaylamadan önce nelerin silineceğini göreceksiniz.',
+  retention: 'Ödeme kayıtlarını yasa gereği 10 yıl saklarız; bu kayıtların sizinle bağlantısı kaldırılır.',
+  emailLabel: 'Hesabınızın e-posta adresi',
+  sendCode: 'E-postama kod gönder',
+  codeTitle: 'E-postanıza bakın',
+  codeSentTo: (email) => `6 haneli kodu ${email} adresine gönderdik.`,
+  codeLabel: '6 haneli kod',
+  continue: 'Devam et',
+  startAgain: 'Yeni kod iste',
+  confirmationTitle: 'Hesabınız silinsin mi?',
+  scope: {
+    account: 'Hesabınız Minikent’ten silinir. Bu işlem geri alınamaz.',
+    membership: 'Aileden ayrılırsınız; ailenin profilleri ve biletleri kalır. Bu işlem geri alınamaz.',
+    family: 'Tüm aileniz Minikent’ten silinir. Bu işlem geri alınamaz.',
+  },
+  children: (names) => `Profili ve Minoları silinir: ${names}`,
+  otherAdults: (names) => `Aileye erişimi sona erer: ${names}`,
+  forfeitedTickets: (count) => `Kullanılmamış ${count} bilet iade edilmeden iptal olur`,
+  refundedTickets: (count) => `${count} bilet, ödemeyi yapan ebeveyne iade edilir`,
+  savedCards: (count) => `${count} kayıtlı kart kaldırılır`,
+  personalData: 'Bilgileriniz, mesajlarınız ve geçmişiniz silinir',
+  confirm: 'Kalıcı olarak sil',
+  cancel: 'Hesabım kalsın',
+  deletedTitle: 'Hesabınız silindi',
+  deletedMessage: 'Minikent’i ziyaret ettiğiniz için teşekkür ederiz. Kapımız size her zaman açık.',
+  noAccountTitle: 'Silinecek bir hesap yok',
+  noAccountMessage: 'Bu e-posta adresine bağlı bir Minikent hesabı bulunmuyor.',
+  errors: {
+    invalidEmail: 'Adresi ad@ornek.com biçiminde yazın.',
+    incorrectCode: 'Kod hatalı. Son gelen e-postayı kontrol edin.',
+    expiredCode: 'Bu kod artık geçerli değil. Yeni bir kod isteyin.',
+    rateLimited: 'Çok fazla deneme yaptınız. Bir saat sonra tekrar deneyin.',
+    unavailable: 'Şu anda bu işlemi yapamıyoruz. Lütfen birazdan tekrar deneyin.',
+  },
+};
+
+export const pageText: Localized<typeof en> = { tr, en };
+
+export type PageErrorName = keyof typeof en.errors;
