@@ -90,6 +90,10 @@ export function getStationPortrait(activityId: string, zoneId: string): ImageAss
   return stationPortraits[activityId] ?? getZoneScene(zoneId);
 }
 
+export function hasStationPortrait(activityId: string): boolean {
+  return activityId in stationPortraits;
+}
+
 export function getFloorPlan(floor: number): ImageAsset | undefined {
   return floorPlans[floor];
 }

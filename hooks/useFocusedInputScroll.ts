@@ -9,8 +9,9 @@ interface FocusedInputScrollProps extends Pick<ScrollViewProps, 'onLayout' | 'on
 }
 
 /** Returns props for a `ScrollView` that keep the focused input in view when the keyboard shrinks the view. */
-export function useFocusedInputScroll(): FocusedInputScrollProps {
-  const ref = useRef<ScrollView>(null);
+export function useFocusedInputScroll(scrollRef?: RefObject<ScrollView | null>): FocusedInputScrollProps {
+  const ownRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? ownRef;
   const scrollOffset = useRef(0);
 
   const revealFocusedInput = useCallback(() => {
@@ -23,7 +24,7 @@ export function useFocusedInputScroll(): FocusedInputScrollProps {
     if (overlap > 0) {
       ref.current?.scrollTo({ y: scrollOffset.current + overlap });
     }
-  }, []);
+  }, [ref]);
 
   // The view shrinks before `keyboardDidShow` on iOS and after it on Android, so both events are handled.
   useEffect(() => {

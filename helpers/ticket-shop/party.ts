@@ -1,10 +1,12 @@
 import { getAgeOnDate } from '@/helpers/dates/age';
+import type { Language } from '@/locales';
 
 export type TicketKind = 'child' | 'toddler' | 'adult';
 
 export interface PartyTicketType {
   id: string;
   kind: TicketKind;
+  name: Record<Language, string>;
   priceTRY: number;
   minAge: number | null;
   maxAge: number | null;

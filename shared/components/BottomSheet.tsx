@@ -13,12 +13,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IllustrationName } from '@/constants/artwork';
 import { durations, radii, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 
 import { Appear } from './Appear';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
 
 const SLIDE_ANIMATION = { duration: durations.sheet, easing: Easing.out(Easing.cubic) };
+/** Leaves taps and sideways swipes to the controls inside the sheet. */
+const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 const DismissContext = createContext<(() => void) | undefined>(undefined);
@@ -81,6 +84,7 @@ function OpenBottomSheet({
 }: BottomSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<Sheet>(null);
+  const { ref: scrollRef, onLayout, onScroll } = useFocusedInputScroll();
   const align = illustration ? 'center' : undefined;
 
   const dismiss = () => {
@@ -102,6 +106,8 @@ function OpenBottomSheet({
               snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
               topInset={insets.top + spacing.xl}
               animationConfigs={SLIDE_ANIMATION}
+              activeOffsetY={DRAG_THRESHOLDS}
+              failOffsetX={DRAG_THRESHOLDS}
               accessible={false}
               accessibilityRole={null}
               accessibilityLabel={null}
@@ -109,7 +115,12 @@ function OpenBottomSheet({
               backgroundComponent={Background}
               handleComponent={Handle}
             >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <BottomSheetScrollView
+                ref={scrollRef}
+                onLayout={onLayout}
+                onScroll={onScroll}
+                keyboardShouldPersistTaps="handled"
+              >
                 <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
                   {illustration && (
                     <Appear effect="spring" style={styles.illustration}>

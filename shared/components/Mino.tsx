@@ -3,18 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorToken, radii, spacing, type TextVariant, typography } from '@/constants/theme';
+import { formatMinoAmount } from '@/helpers/formatting/formatMinoAmount';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useLanguage } from '@/hooks/useLanguage';
 
 import { Illustration } from './Illustration';
 import { Text } from './Text';
-
-function formatMinoAmount(amount: number, isSigned: boolean, language: string): string {
-  const digits = Math.abs(amount).toLocaleString(language);
-  if (amount < 0) {
-    return `−${digits}`;
-  }
-  return isSigned && amount > 0 ? `+${digits}` : digits;
-}
 
 interface MinoAmountProps {
   amount: number;
@@ -25,8 +19,8 @@ interface MinoAmountProps {
 }
 
 export function MinoAmount({ amount, isSigned = false, variant = 'title', color }: MinoAmountProps): ReactElement {
-  const { t, i18n } = useTranslation();
-  const text = formatMinoAmount(amount, isSigned, i18n.language);
+  const { t } = useTranslation();
+  const text = formatMinoAmount(amount, isSigned, useLanguage());
   return (
     <View accessible role="img" aria-label={t('ui.minoAmount', { amount: text })} style={styles.amount}>
       <Illustration name="mino-coin" width={Math.max(18, typography[variant].fontSize)} />

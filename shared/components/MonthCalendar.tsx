@@ -1,13 +1,15 @@
-import { addDays, addMonths, format, parseISO, startOfWeek } from 'date-fns';
-import { enGB } from 'date-fns/locale/en-GB';
-import { tr } from 'date-fns/locale/tr';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import { createContext, type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
 
 import { radii, sizes, spacing } from '@/constants/theme';
+import { toCalendarDate, toLocalDate } from '@/helpers/dates/calendarDate';
+import { addCalendarMonths, getMonth } from '@/helpers/dates/month';
+import { addCalendarDays } from '@/helpers/dates/venueTime';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useFormatters } from '@/hooks/useFormatters';
 import { playHaptic } from '@/services/haptics';
 
 import { IconButton } from './IconButton';
@@ -28,24 +30,22 @@ interface MonthCalendarProps {
   minDate: string;
   maxDate: string;
   isDateAvailable?: (date: string) => boolean;
+  /** Receives `YYYY-MM`. */
+  onMonthChange?: (month: string) => void;
 }
 
 // The library memoizes its days, so they read the selection from a context instead of from props.
 const CalendarContext = createContext<MonthCalendarProps | undefined>(undefined);
 
-function getWeekStart(date: string): Date {
-  return startOfWeek(parseISO(date), { weekStartsOn: MONDAY });
-}
-
-function getMonth(date: string): string {
-  return date.slice(0, 'YYYY-MM'.length);
+function getWeekStart(date: string): string {
+  return toCalendarDate(startOfWeek(toLocalDate(date), { weekStartsOn: MONDAY }));
 }
 
 function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
-  const { i18n } = useTranslation();
+  const { formatDate } = useFormatters();
   const { colors } = useAppTheme();
   const calendar = use(CalendarContext);
-  if (!date || !calendar || parseISO(date.dateString) < getWeekStart(calendar.minDate)) {
+  if (!date || !calendar || date.dateString < getWeekStart(calendar.minDate)) {
     return null;
   }
 
@@ -59,7 +59,7 @@ function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
     <PressableScale
       role="radio"
       aria-checked={isSelected}
-      aria-label={format(parseISO(dateString), 'PPPP', { locale: i18n.language === 'tr' ? tr : enGB })}
+      aria-label={formatDate(dateString, 'long')}
       disabled={!isAvailable}
       testID={`calendar-day-${dateString}`}
       onPress={() => {
@@ -93,16 +93,21 @@ function EmptyHeader(): null {
 }
 
 export function MonthCalendar(props: MonthCalendarProps): ReactElement {
-  const { t, i18n } = useTranslation();
-  const locale = i18n.language === 'tr' ? tr : enGB;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const [month, setMonth] = useState(getMonth(props.selectedDate ?? props.minDate));
-  const shiftMonth = (monthCount: number) => setMonth(format(addMonths(parseISO(month), monthCount), 'yyyy-MM'));
+
+  function shiftMonth(monthCount: number): void {
+    const nextMonth = addCalendarMonths(month, monthCount);
+    setMonth(nextMonth);
+    props.onMonthChange?.(nextMonth);
+  }
 
   return (
     <View>
       <View style={styles.header}>
         <Text role="heading" aria-live="polite" variant="heading" style={styles.title}>
-          {format(parseISO(month), 'LLLL yyyy', { locale })}
+          {formatDate(`${month}-01`, 'month')}
         </Text>
         <IconButton
           variant="plain"
@@ -129,7 +134,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
             maxFontSizeMultiplier={1.3}
             style={styles.weekday}
           >
-            {format(addDays(getWeekStart(props.today), index), 'EEE', { locale })}
+            {formatDate(addCalendarDays(getWeekStart(props.today), index), 'weekdayName')}
           </Text>
         ))}
       </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -11,17 +11,19 @@ interface ScreenProps extends ScreenFrameProps {
   isScrollable?: boolean;
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 export function Screen({
   isScrollable = true,
   onRefresh,
   contentStyle,
+  scrollRef,
   children,
   ...frameProps
 }: ScreenProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
-  const inputScrollProps = useFocusedInputScroll();
+  const inputScrollProps = useFocusedInputScroll(scrollRef);
   const style = [useContentPadding(frameProps), !frameProps.isFullBleed && styles.spaced, contentStyle];
 
   return (

@@ -92,7 +92,9 @@ export function RadioRow({ isSelected, onPress, ...props }: RadioRowProps): Reac
         onPress();
       }}
       trailing={
-        <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} color={isSelected ? 'primary' : 'outline'} />
+        <View style={props.isDisabled && styles.disabled}>
+          <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} color={isSelected ? 'primary' : 'outline'} />
+        </View>
       }
       {...props}
     />
@@ -102,6 +104,6 @@ export function RadioRow({ isSelected, onPress, ...props }: RadioRowProps): Reac
 const styles = StyleSheet.create({
   track: { width: 52, height: 32, padding: 2, borderWidth: 2, borderRadius: radii.pill },
   thumb: { width: 24, height: 24, borderRadius: radii.pill },
-  disabled: { opacity: 0.5 },
+  disabled: { opacity: 0.4 },
   leadingBox: { width: 40, alignItems: 'center' },
 });

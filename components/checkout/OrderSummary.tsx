@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Order } from '@/services/api/generated';
+import { Card } from '@/shared/components/Card';
+import { Divider } from '@/shared/components/Divider';
+import { Skyline } from '@/shared/components/Illustration';
+import { Text } from '@/shared/components/Text';
+
+interface OrderSummaryProps {
+  order: Order;
+  /** Shown beside the date. */
+  action?: ReactNode;
+}
+
+export function OrderSummary({ order, action }: OrderSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney, localize } = useFormatters();
+  const { date, startTime, endTime } = order.session;
+
+  return (
+    <Card padding={0}>
+      <Skyline />
+      <View style={styles.body}>
+        <View style={styles.row}>
+          <View accessible style={styles.label}>
+            <Text variant="heading">{formatDate(date, 'long')}</Text>
+            <Text variant="small" color="onSurfaceVariant">
+              {t('shop.checkout.session', { startTime, endTime })}
+            </Text>
+          </View>
+          {action}
+        </View>
+        <Divider isDashed />
+        <View style={styles.lines}>
+          {order.lines.map((line) => (
+            <View key={line.ticketTypeId} accessible style={styles.row}>
+              <Text color="onSurfaceVariant" style={styles.label}>
+                {`${line.qty} × ${localize(line.name)}`}
+              </Text>
+              <Text variant="bodyStrong">{formatMoney(line.qty * line.unitPriceTRY)}</Text>
+            </View>
+          ))}
+        </View>
+        <Divider />
+        <View accessible style={[styles.row, styles.totalRow]}>
+          <View>
+            <Text variant="bodyStrong">{t('shop.checkout.total')}</Text>
+            <Text variant="caption" color="onSurfaceVariant">
+              {t('shop.checkout.vatIncluded')}
+            </Text>
+          </View>
+          <Text variant="title">{formatMoney(order.totalTRY)}</Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: 14, padding: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  totalRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  label: { flex: 1 },
+  lines: { gap: spacing.sm },
+});

@@ -1,0 +1,153 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { toApiError } from '@/services/api/apiError';
+import type { Order, PaymentMethod } from '@/services/api/generated';
+import { AppBar } from '@/shared/components/AppBar';
+import { Banner } from '@/shared/components/Banner';
+import { Button } from '@/shared/components/Button';
+import { Note } from '@/shared/components/Note';
+import { OfflineBanner } from '@/shared/components/OfflineBanner';
+import { Screen } from '@/shared/components/Screen';
+
+import { EntryGrantBanner } from './EntryGrantBanner';
+import { OrderSummary } from './OrderSummary';
+import { PaymentFailedSheet } from './PaymentFailedSheet';
+import { PaymentMethodPicker } from './PaymentMethodPicker';
+import type { Payment } from './usePayment';
+
+interface PaymentFormProps {
+  order: Order;
+  payment: Payment;
+  paymentMethods: PaymentMethod[];
+  onOrderChange: (orderId: string) => void;
+  onChangeTickets: () => void;
+}
+
+/** A retry charges only the card that failed. Any other case, such as a bank's verification, needs the card form. */
+function findRetryMethod({ card, failureReason }: Order, paymentMethods: PaymentMethod[]): PaymentMethod | undefined {
+  if (failureReason === 'card_authentication_required') {
+    return undefined;
+  }
+  return paymentMethods.find(({ brand, last4 }) => brand === card?.brand && last4 === card.last4);
+}
+
+function PaymentErrorBanner({
+  error,
+  onOpenOrder,
+}: {
+  error: unknown;
+  onOpenOrder: (orderId: string) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { code, details } = toApiError(error);
+  const pendingOrderId = code === 'order_pending' && typeof details.orderId === 'string' ? details.orderId : undefined;
+
+  return (
+    <Banner
+      tone="error"
+      message={getErrorMessage(error)}
+      action={
+        pendingOrderId
+          ? { label: t('shop.checkout.showPendingOrder'), onPress: () => onOpenOrder(pendingOrderId) }
+          : undefined
+      }
+    />
+  );
+}
+
+export function PaymentForm({
+  order,
+  payment,
+  paymentMethods,
+  onOrderChange,
+  onChangeTickets,
+}: PaymentFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const isOnline = useIsOnline();
+  const [choice, setChoice] = useState<{ paymentMethodId: string | undefined }>();
+  const [dismissedOrderId, setDismissedOrderId] = useState<string>();
+
+  const selectedMethod = paymentMethods.find((method) =>
+    choice ? method.id === choice.paymentMethodId : method.isDefault,
+  );
+  const retryMethod = findRetryMethod(order, paymentMethods);
+  const isBusy = payment.isBusy || order.status === 'paid';
+  const isCancelled = order.failureReason === 'cancelled';
+  const hasNewFailure = order.status === 'failed' && !isCancelled && !isBusy && order.id !== dismissedOrderId;
+
+  function pay(paymentMethodId: string | undefined): void {
+    setChoice({ paymentMethodId });
+    if (order.status === 'failed') {
+      setDismissedOrderId(order.id);
+    }
+    void payment.pay(order, paymentMethodId);
+  }
+
+  function openOrder(orderId: string): void {
+    payment.clearError();
+    onOrderChange(orderId);
+  }
+
+  return (
+    <Screen
+      header={<AppBar title={t('shop.checkout.title')} />}
+      footer={
+        <>
+          {payment.error !== undefined && !hasNewFailure && (
+            <PaymentErrorBanner error={payment.error} onOpenOrder={openOrder} />
+          )}
+          <Note icon="shield-check-outline" text={t('shop.checkout.security')} isCaption />
+          <Button
+            label={t('shop.checkout.pay', { amount: formatMoney(order.totalTRY) })}
+            icon="lock-outline"
+            isDisabled={!isOnline}
+            isBusy={isBusy}
+            onPress={() => pay(selectedMethod?.id)}
+          />
+        </>
+      }
+    >
+      <OfflineBanner message={t('shop.offline')} />
+      {isCancelled && !isBusy && (
+        <Banner tone="warning" icon="information-outline" message={t('shop.checkout.cancelled')} />
+      )}
+      <OrderSummary
+        order={order}
+        action={
+          <Button
+            label={t('shop.checkout.change')}
+            variant="tonal"
+            isCompact
+            isDisabled={isBusy}
+            onPress={onChangeTickets}
+          />
+        }
+      />
+      <PaymentMethodPicker
+        paymentMethods={paymentMethods}
+        selectedId={selectedMethod?.id}
+        isDisabled={isBusy}
+        onSelect={(paymentMethodId) => setChoice({ paymentMethodId })}
+      />
+      <EntryGrantBanner order={order} />
+      {hasNewFailure && (
+        <PaymentFailedSheet
+          order={order}
+          onRetry={() => pay(retryMethod?.id)}
+          onUseAnotherCard={retryMethod && (() => pay(undefined))}
+          onChooseSession={() => {
+            setDismissedOrderId(order.id);
+            onChangeTickets();
+          }}
+          onClose={() => setDismissedOrderId(order.id)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { buyTickets } from '../../dev/orders';
+import { expect, test } from '../support/fixtures';
+import { createChildren, createTomorrowSession, selectSession } from '../support/shop';
+
+test('an order of 2 child tickets for a session with 1 seat fails with "Session full"', async ({
+  page,
+  app,
+  backend,
+  createAccount,
+  t,
+}) => {
+  const session = await createTomorrowSession(backend, 1);
+  const account = await createAccount();
+  await createChildren(account, { Defne: 8, Kerem: 5 });
+  await app.open(account);
+
+  await page.getByRole('button', { name: 'Buy tickets' }).click();
+  await selectSession(page, t, session);
+  await page.getByRole('button', { name: 'Adult: remove one' }).click();
+  await expect(page.getByText('Only 1 seat is left in this session')).toBeVisible();
+  await page.getByRole('button', { name: 'Checkout' }).click();
+
+  await expect(page.getByRole('dialog').getByText('Session full')).toBeVisible();
+  expect((await account.api.get('/tickets')).data.items).toEqual([]);
+});
+
+test('an order fails with "Session full" when the seats run out before the payment', async ({
+  page,
+  app,
+  backend,
+  createAccount,
+  t,
+}) => {
+  const session = await createTomorrowSession(backend, 3);
+  const account = await createAccount();
+  await createChildren(account, { Defne: 8, Kerem: 5 });
+  await app.open(account);
+  await app.navigate('TicketShop');
+  await selectSession(page, t, session);
+  await page.getByRole('button', { name: 'Checkout' }).click();
+  await expect(page.getByText('2 × Child')).toBeVisible();
+
+  await buyTickets(await createAccount(), { sessionId: session.id, adultCount: 1 });
+  await page.getByRole('button', { name: /^Pay / }).click();
+
+  await expect(page.getByRole('dialog').getByText('Session full')).toBeVisible();
+  expect((await account.api.get('/orders')).data.items).toMatchObject([
+    { status: 'failed', failureReason: 'session_full' },
+  ]);
+  await page.getByRole('button', { name: 'Choose another session' }).click();
+  await expect(page.getByTestId(`session-${session.id}`)).toContainText('1 seat left');
+});

@@ -1,0 +1,3 @@
+export function formatCard({ brand, last4 }: { brand: string; last4: string }): string {
+  return `${brand} •••• ${last4}`;
+}
