@@ -1,4 +1,8 @@
+import openApiDocument from '../server/openapi.json';
+
 import { translations } from './index';
+
+const TRANSLATED_CODES = Object.values(translations.en).flatMap((feature) => Object.keys(feature.errors ?? {}));
 
 function listEntries(node, keyPrefix = '') {
   return Object.entries(node).flatMap(([key, value]) =>
@@ -17,7 +21,23 @@ it('has the same keys and placeholders in both languages', () => {
 });
 
 it('translates each error code in one feature only', () => {
-  const codes = Object.values(translations.en).flatMap((feature) => Object.keys(feature.errors ?? {}));
+  expect(TRANSLATED_CODES.filter((code, index) => TRANSLATED_CODES.indexOf(code) !== index)).toEqual([]);
+});
 
-  expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([]);
+it('translates every error code of the operations that the app calls', () => {
+  // The description of an error response lists its codes.
+  const codes = Object.values(openApiDocument.paths)
+    .flatMap((operations) => Object.values(operations))
+    .filter((operation) => operation.tags.includes('app'))
+    .flatMap((operation) => Object.entries(operation.responses))
+    .filter(([status]) => Number(status) >= 400)
+    .flatMap(([, response]) => response.description.split(', '));
+
+  expect([...new Set(codes)].filter((code) => !TRANSLATED_CODES.includes(code))).toEqual([]);
+});
+
+it('translates every reason for which an order can fail', () => {
+  const reasons = openApiDocument.components.schemas.OrderFailureReason.enum.filter(Boolean);
+
+  expect(reasons.filter((reason) => !TRANSLATED_CODES.includes(reason))).toEqual([]);
 });

@@ -5,12 +5,16 @@ import { i18n } from '@/services/i18n';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Screen } from '@/shared/components/Screen';
 
+interface ErrorBoundaryProps extends PropsWithChildren {
+  onRestart?: () => void;
+}
+
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** After a render or start-up error, offers to mount the app again from its stored state, on the first screen. */
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+/** After a render or start-up error, offers to mount `children` again. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   state = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
@@ -19,6 +23,11 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
 
   componentDidCatch(): void {
     hide();
+  }
+
+  restart(): void {
+    this.props.onRestart?.();
+    this.setState({ hasError: false });
   }
 
   render(): ReactNode {
@@ -34,7 +43,7 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
           action={{
             label: i18n.t('common.crash.restart'),
             icon: 'refresh',
-            onPress: () => this.setState({ hasError: false }),
+            onPress: () => this.restart(),
           }}
         />
       </Screen>

@@ -8,6 +8,7 @@ import { useAppSelector } from '@/store/hooks';
 import { useDeepLinks } from '../navigation/useDeepLinks';
 import { DiscardPromptProvider } from './DiscardPromptProvider';
 import { QueryProvider } from './QueryProvider';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 /**
  * Sign-in and sign-out remount `children` with a new query client. A callback of the previous account that runs late
@@ -29,7 +30,9 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <>
       <QueryProvider key={isSignedIn ? 'signedIn' : 'signedOut'}>
-        <DiscardPromptProvider>{children}</DiscardPromptProvider>
+        <ScreenErrorBoundary>
+          <DiscardPromptProvider>{children}</DiscardPromptProvider>
+        </ScreenErrorBoundary>
       </QueryProvider>
       <ToastHost />
     </>

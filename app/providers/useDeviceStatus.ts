@@ -11,6 +11,8 @@ export function useDeviceStatus(): void {
   useEffect(() => networkMonitor.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [networkMonitor]);
 
   useEffect(() => {
+    // The system can start the app in the background, for the inbox check.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
     return () => subscription.remove();
   }, []);

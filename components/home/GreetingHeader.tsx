@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { InboxButton } from '@/components/inbox/InboxButton';
 import { sizes, spacing } from '@/constants/theme';
 import { getDayPeriod } from '@/helpers/dates/dayPeriod';
 import { useGetMe } from '@/hooks/apis/me/useGetMe';
@@ -28,6 +29,7 @@ export function GreetingHeader({ subtitle }: { subtitle: string }): ReactElement
           {subtitle}
         </Text>
       </View>
+      <InboxButton />
       <PressableScale
         aria-label={t('home.openProfile')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}

@@ -1,3 +1,8 @@
+import { OrderReceiptScreen } from '@/app/authenticated/OrderReceiptScreen';
+import { OrdersScreen } from '@/app/authenticated/OrdersScreen';
+import { TicketPagerScreen } from '@/app/authenticated/TicketPagerScreen';
+import { TicketsScreen } from '@/app/authenticated/TicketsScreen';
+
 import type { StackScreens, TabScreens } from '../types';
 
 export type TicketsTabParamList = { Tickets: { paidOrderId?: string } | undefined };
@@ -8,6 +13,10 @@ export type TicketsParamList = {
   OrderReceipt: { orderId: string };
 };
 
-export const ticketsTabScreens: TabScreens<TicketsTabParamList> = {};
+export const ticketsTabScreens: TabScreens<TicketsTabParamList> = { Tickets: { component: TicketsScreen } };
 
-export const ticketsScreens: StackScreens<TicketsParamList> = {};
+export const ticketsScreens: StackScreens<TicketsParamList> = {
+  TicketPager: { component: TicketPagerScreen, options: { animation: 'slide_from_bottom' } },
+  Orders: { component: OrdersScreen },
+  OrderReceipt: { component: OrderReceiptScreen },
+};

@@ -1,0 +1,152 @@
+import { buyTickets, getBirthDate } from '../../dev/orders';
+import { runSql } from '../../dev/databases';
+import { expect, test } from '../support/gallery';
+import { createChildren } from '../support/shop';
+import { createFutureSession, listOrderTickets, moveSessionBack } from '../support/tickets';
+
+function toHolders(children) {
+  return children.map((child) => ({ memberId: child.id }));
+}
+
+/** Buys one used, one expired and one refunded order, and returns the id of the refunded one. */
+async function createOrderHistory(backend, account, holders) {
+  const usedSession = await createFutureSession(backend, 1);
+  const usedOrderId = await buyTickets(account, { sessionId: usedSession.id, holders, adultCount: 2 });
+  await moveSessionBack(backend, usedSession.id, 23);
+  await runSql(
+    backend.databaseUrl,
+    `UPDATE tickets SET status = 'used', used_at = $2::timestamptz - interval '23 days' WHERE order_id = $1`,
+    [usedOrderId, usedSession.startsAt],
+  );
+
+  const expiredSession = await createFutureSession(backend, 1);
+  await buyTickets(account, { sessionId: expiredSession.id, holders });
+  await moveSessionBack(backend, expiredSession.id, 60);
+
+  const refundedOrderId = await buyTickets(account, { sessionId: (await createFutureSession(backend, 9)).id });
+  await backend.venue.post(`/venue/orders/${refundedOrderId}/refund`, { reason: 'Requested at the box office' });
+  return refundedOrderId;
+}
+
+test('a family on its visit day', async ({ page, app, backend, createAccount, capture, t }) => {
+  const account = await createAccount();
+  const holders = toHolders(await createChildren(account, { Defne: 8, Kerem: 5 }));
+  const refundedOrderId = await createOrderHistory(backend, account, holders);
+  const orderId = await buyTickets(account, { sessionId: backend.openSessionId, holders, adultCount: 2 });
+  const qrCode = page.getByRole('img', { name: t('tickets.pager.qrCode', { holder: '' }).trim() });
+
+  await app.open(account);
+  await expect(page.getByText(t('home.visit.todaysTickets'))).toBeVisible();
+  await capture('home', 'visit-today');
+  await page.getByText(t('home.shortcuts.eventsHint')).scrollIntoViewIfNeeded();
+  await capture('home', 'scrolled');
+
+  await app.navigate('Tickets', { paidOrderId: orderId });
+  await expect(page.getByText(t('tickets.orders.status.paid'))).toBeVisible();
+  await capture('tickets', 'payment-succeeded');
+  await page.getByRole('button', { name: t('tickets.success.seeTickets') }).click();
+  await capture('tickets', 'content');
+  await page.getByRole('button', { name: t('tickets.orders.title') }).scrollIntoViewIfNeeded();
+  await capture('tickets', 'past');
+
+  await page.getByRole('button', { name: t('tickets.orders.title') }).click();
+  await expect(page.getByText(t('tickets.orders.status.paid')).first()).toBeVisible();
+  await capture('orders', 'content');
+  await app.navigate('OrderReceipt', { orderId });
+  await expect(page.getByText(t('tickets.orders.number'))).toBeVisible();
+  await capture('order-receipt', 'paid');
+  await app.navigate('OrderReceipt', { orderId: refundedOrderId });
+  await expect(page.getByText(t('tickets.orders.refundedBody'))).toBeVisible();
+  await capture('order-receipt', 'refunded');
+
+  await app.navigate('TicketPager', { orderId: refundedOrderId });
+  await expect(page.getByText(t('tickets.notice.refunded.title'))).toBeVisible();
+  await capture('ticket-pager', 'refunded');
+  await app.navigate('TicketPager', { orderId });
+  await expect(qrCode).toBeVisible();
+  await capture('ticket-pager', 'valid');
+  const [ticket] = await listOrderTickets(account, orderId);
+  await backend.venue.post('/venue/check-ins', { qrPayload: ticket.qrPayload });
+  await expect(qrCode).toBeHidden();
+  await capture('ticket-pager', 'used');
+
+  await app.goOffline();
+  await app.restart();
+  await capture('home', 'offline');
+  await app.navigate('Tickets');
+  await capture('tickets', 'offline');
+  await app.navigate('TicketPager', { orderId });
+  await expect(qrCode).toBeVisible();
+  await capture('ticket-pager', 'offline');
+});
+
+test('a new account', async ({ page, app, createAccount, capture, t }) => {
+  await app.stallRequests('/tickets');
+  await app.open(await createAccount());
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('home', 'loading');
+  await app.navigate('Tickets');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('tickets', 'loading');
+
+  await app.failRequests('/tickets');
+  await app.restart();
+  await expect(page.getByRole('button', { name: t('ui.tryAgain') })).toBeVisible();
+  await capture('home', 'error');
+  await app.navigate('Tickets');
+  await expect(page.getByRole('button', { name: t('ui.tryAgain') })).toBeVisible();
+  await capture('tickets', 'error');
+
+  await app.restoreRequests();
+  await page.getByRole('button', { name: t('ui.tryAgain') }).click();
+  await expect(page.getByText(t('tickets.empty.title'), { exact: true })).toBeVisible();
+  await capture('tickets', 'empty');
+  await app.navigate('Home');
+  await capture('home', 'empty');
+  await app.navigate('Orders');
+  await expect(page.getByText(t('tickets.orders.emptyTitle'))).toBeVisible();
+  await capture('orders', 'empty');
+  await app.navigate('TicketPager', { orderId: crypto.randomUUID() });
+  await expect(page.getByText(t('common.unavailable.title'))).toBeVisible();
+  await capture('ticket-pager', 'unavailable');
+});
+
+test('a large family with a visit ahead', async ({ page, app, backend, createAccount, capture, t }) => {
+  const account = await createAccount({ displayName: 'Şehrazat-Nurcihan Büyükkaragözoğlu' });
+  const children = await createChildren(account, {
+    'Muhammed Alparslan Büyükkaragözoğlu': 12,
+    Zeynep: 10,
+    Gökçenur: 9,
+    Ali: 7,
+    Ece: 6,
+    Çağan: 4,
+  });
+  const holders = [...toHolders(children), { birthDate: getBirthDate(9) }];
+  const orderId = await buyTickets(account, {
+    sessionId: (await createFutureSession(backend, 6)).id,
+    holders,
+    adultCount: 13,
+  });
+
+  await app.open(account);
+  await expect(page.getByRole('button', { name: t('home.visit.showTickets') })).toBeVisible();
+  await capture('home', 'large-family');
+  await app.navigate('Tickets');
+  await capture('tickets', 'large-family');
+  await app.navigate('TicketPager', { orderId });
+  await capture('ticket-pager', 'large-family');
+
+  const adult = await createAccount({ displayName: 'Mert Yılmaz' });
+  const invite = await account.api.post('/invites', {
+    role: 'adult',
+    spendLimitDaily: 200,
+    canViewChildIds: [children[1].id],
+  });
+  await adult.api.post('/invites/accept', { code: invite.data.code });
+  await page.evaluate(() => localStorage.clear());
+  await app.open(adult);
+  await expect(page.getByRole('button', { name: t('home.visit.showTickets') })).toBeVisible();
+  await capture('home', 'adult');
+  await app.navigate('Tickets');
+  await capture('tickets', 'adult');
+});
