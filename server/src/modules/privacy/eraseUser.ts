@@ -1,10 +1,13 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { idempotencyKeys } from '../../common/tables.js';
 import { getFirstRow, type Transaction } from '../../db/database.js';
 import { users } from '../auth/tables.js';
 import { deleteMember } from '../family/deleteMember.js';
 import { families, members } from '../family/tables.js';
 import { emailJob } from '../notifications/emailJob.js';
+import { closeFamilyOrders } from '../orders/familyOrders.js';
+import { orders } from '../orders/tables.js';
+import { deleteUserCards } from '../payments/paymentMethods.js';
 import { familyDeletedEmail } from './emails.js';
 import { erasureRecords, type ErasureRecord } from './tables.js';
 
@@ -28,6 +31,7 @@ async function closeFamily(
   for (const { userId } of familyMembers) {
     if (userId && userId !== ownerUserId) await emailJob.enqueue(transaction, { userId, content: familyDeletedEmail });
   }
+  await closeFamilyOrders(transaction, { familyId, ownerUserId }, now);
   return { scope: 'family', childCount: familyMembers.filter(({ userId }) => userId === null).length };
 }
 
@@ -56,6 +60,12 @@ export async function eraseUser(
   { channel, erasedAt }: Pick<ErasureRecord, 'channel' | 'erasedAt'>,
 ): Promise<ErasureRecord> {
   const extent = await leaveOrCloseFamily(transaction, userId, erasedAt);
+  await deleteUserCards(transaction, userId);
+  // The back office's free text can name the payer.
+  await transaction
+    .update(orders)
+    .set({ refundNote: null })
+    .where(and(eq(orders.userId, userId), isNotNull(orders.refundNote)));
   await transaction.delete(idempotencyKeys).where(eq(idempotencyKeys.callerId, userId));
   await transaction.delete(users).where(eq(users.id, userId));
   return getFirstRow(

@@ -7,9 +7,12 @@ import type { UserCaller } from '../auth/authenticateUser.js';
 import { exportAuthData } from '../auth/exportData.js';
 import { exportFamilyData } from '../family/exportData.js';
 import { exportNotificationsData } from '../notifications/exportData.js';
+import { exportOrdersData } from '../orders/exportData.js';
+import { exportPaymentsData } from '../payments/exportData.js';
 import { exportPlanData } from '../plan/exportData.js';
 import { getUser } from '../profile/getUser.js';
 import { exportPurchasesData } from '../purchases/exportData.js';
+import { exportTicketsData } from '../tickets/exportData.js';
 import { exportWalletsData } from '../wallets/exportData.js';
 import type { DataExport } from './schemas.js';
 
@@ -32,6 +35,9 @@ export async function exportUserData(
       ...(await exportAuthData(transaction, caller)),
       ...(await exportFamilyData(transaction, caller, now)),
       ...(await exportWalletsData(transaction, caller)),
+      ...(await exportOrdersData(transaction, caller)),
+      ...(await exportTicketsData(transaction, caller, now)),
+      ...(await exportPaymentsData(transaction, caller)),
       ...(await exportPurchasesData(transaction, caller)),
       ...(await exportPlanData(transaction, caller)),
       ...(await exportNotificationsData(transaction, caller)),

@@ -1,4 +1,4 @@
-import { and, eq, gt, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import type { DatabaseDependencies } from '../../dependencies.js';
 import { users } from '../auth/tables.js';
