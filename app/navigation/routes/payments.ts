@@ -1,3 +1,8 @@
+import { MemberPurchasesScreen } from '@/app/authenticated/MemberPurchasesScreen';
+import { PayInVenueScreen } from '@/app/authenticated/PayInVenueScreen';
+import { PurchaseReceiptScreen } from '@/app/authenticated/PurchaseReceiptScreen';
+import { SavedCardsScreen } from '@/app/authenticated/SavedCardsScreen';
+
 import type { StackScreens } from '../types';
 
 export type PaymentsParamList = {
@@ -7,4 +12,9 @@ export type PaymentsParamList = {
   SavedCards: undefined;
 };
 
-export const paymentsScreens: StackScreens<PaymentsParamList> = {};
+export const paymentsScreens: StackScreens<PaymentsParamList> = {
+  PayInVenue: { component: PayInVenueScreen },
+  MemberPurchases: { component: MemberPurchasesScreen },
+  PurchaseReceipt: { component: PurchaseReceiptScreen },
+  SavedCards: { component: SavedCardsScreen },
+};

@@ -1,4 +1,5 @@
 import { orderChargeOwner } from '../orders/orderChargeOwner.js';
+import { purchaseChargeOwner } from '../purchases/settlePurchase.js';
 import type { ChargeOwner } from './chargeOwner.js';
 import type { Charge } from './tables.js';
 
@@ -6,6 +7,7 @@ import type { Charge } from './tables.js';
 export function findChargeOwner(purpose: Charge['purpose']): ChargeOwner | undefined {
   const ownersByPurpose: Partial<Record<Charge['purpose'], ChargeOwner>> = {
     order: orderChargeOwner,
+    purchase: purchaseChargeOwner,
   };
   return ownersByPurpose[purpose];
 }

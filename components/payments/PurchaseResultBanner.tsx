@@ -1,0 +1,44 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Purchase } from '@/services/api/generated';
+import { playHaptic } from '@/services/haptics';
+import { Banner } from '@/shared/components/Banner';
+
+/** Follows a purchase from the scan to its result. */
+export function PurchaseResultBanner({ purchase }: { purchase: Purchase }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { id, status, declineReason, merchantPoint } = purchase;
+  const amount = formatMoney(purchase.amountTRY);
+  const title = status === 'declined' ? undefined : t(`payments.result.${status}`, { amount });
+
+  // An error banner announces itself.
+  useAnnouncement(title);
+
+  useEffect(() => {
+    if (status === 'captured' || status === 'declined') {
+      playHaptic(status === 'captured' ? 'success' : 'error');
+    }
+  }, [id, status]);
+
+  if (declineReason) {
+    return (
+      <Banner
+        tone="error"
+        title={t(`payments.declines.${declineReason}.title`)}
+        message={`${t('payments.result.declined', { amount })} ${t(`payments.declines.${declineReason}.advice`)}`}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone={status === 'captured' ? 'success' : 'primary'}
+      icon={status === 'authorized' ? 'timer-sand' : undefined}
+      title={title}
+      message={merchantPoint}
+    />
+  );
+}

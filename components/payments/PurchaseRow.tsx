@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Purchase } from '@/services/api/generated';
+import { IconTile } from '@/shared/components/Icon';
+import { PressableScale } from '@/shared/components/PressableScale';
+import { Text } from '@/shared/components/Text';
+
+import { PURCHASE_STATUS_TILES } from './purchaseStatusTiles';
+
+export function PurchaseRow({ purchase }: { purchase: Purchase }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatTime } = useFormatters();
+  const { id, status, declineReason, merchantPoint, amountTRY, at } = purchase;
+  const tile = PURCHASE_STATUS_TILES[status];
+  const isCounted = status === 'captured' || status === 'authorized';
+
+  return (
+    <PressableScale onPress={() => navigation.navigate('PurchaseReceipt', { purchaseId: id })} style={styles.row}>
+      <IconTile {...tile} />
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <Text variant="bodyStrong" style={styles.label}>
+            {merchantPoint}
+          </Text>
+          <Text
+            variant="bodyStrong"
+            color={isCounted ? 'onSurface' : 'onSurfaceVariant'}
+            style={!isCounted && styles.struck}
+          >
+            {formatMoney(amountTRY)}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant="small" color="onSurfaceVariant" style={styles.label}>
+            {formatTime(at)}
+            {declineReason && ` · ${t(`payments.declines.${declineReason}.title`)}`}
+          </Text>
+          <Text variant="captionStrong" tone={status === 'captured' ? 'primary' : tile.tone}>
+            {t(status === 'captured' ? 'payments.receipt.title' : `payments.statuses.${status}`)}
+          </Text>
+        </View>
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  texts: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  label: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});
