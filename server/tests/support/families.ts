@@ -44,3 +44,9 @@ export async function getBalances(viewer, children) {
   const { body } = await viewer.get('/wallets');
   return children.map((child) => body.items.find((wallet) => wallet.memberId === child.id)?.balance);
 }
+
+/** Returns the member as `viewer` reads it, or undefined when `viewer` does not see it. */
+export async function getMember(viewer, memberId: string) {
+  const { body } = await viewer.get('/members');
+  return body.items.find((member) => member.id === memberId);
+}

@@ -4,10 +4,11 @@ import { runTransaction } from '../../db/database.js';
 import type { DatabaseDependencies } from '../../dependencies.js';
 import type { UserCaller } from '../auth/authenticateUser.js';
 import { notifyFamily, notifyUser } from '../notifications/notifyUsers.js';
+import { rotateTicketSecrets } from '../tickets/familyTickets.js';
 import { transferWholeBalance } from '../wallets/transfers.js';
 import { deleteMember } from './deleteMember.js';
 import { lockFamily } from './lockFamily.js';
-import { createRemovedFromFamilyMessage, createTicketsReplacedMessage } from './messages.js';
+import { createMemberRemovedMessage, createRemovedFromFamilyMessage } from './messages.js';
 import { getMember } from './readMembers.js';
 import { members } from './tables.js';
 
@@ -38,6 +39,8 @@ export async function removeMember(
 
     // The removed user's phone may still hold the family's tickets.
     if (userId && !isCurrentUser) {
+      const replacedTicketCount = await rotateTicketSecrets(transaction, familyId, now);
+      await notifyFamily(transaction, familyId, createMemberRemovedMessage(memberId, replacedTicketCount), now);
       await notifyUser(transaction, userId, createRemovedFromFamilyMessage(memberId), now);
     }
   });
