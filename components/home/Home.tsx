@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChildBalancesSection } from '@/components/family/ChildBalancesSection';
 import { PromotionCard } from '@/components/inbox/PromotionCard';
 import { radii } from '@/constants/theme';
 import { toVenueDate } from '@/helpers/dates/venueTime';
@@ -56,6 +57,7 @@ export function Home(): ReactElement {
             {visits.length === 0 && (
               <BuyTicketsCard hasVisitedBefore={groups.some(({ status }) => status === 'used')} />
             )}
+            <ChildBalancesSection />
             <PromotionCard />
             <Shortcuts hasVisit={visits.length > 0} />
           </>

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OrderSummary } from '@/components/checkout/OrderSummary';
+import { toVenueDate } from '@/helpers/dates/venueTime';
 import { formatCard } from '@/helpers/formatting/formatCard';
 import { useGetOrder } from '@/hooks/apis/orders/useGetOrder';
-import { useErrorCodeMessage } from '@/hooks/useErrorCodeMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Order } from '@/services/api/generated';
@@ -21,14 +21,18 @@ import { OrderStatusTag } from './OrderStatusTag';
 
 function ReceiptDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime, formatMoney } = useFormatters();
-  const getErrorCodeMessage = useErrorCodeMessage();
+  const { formatDate, formatTime, formatMoney } = useFormatters();
   const { card, failureReason, refundedAt } = order;
+  const formatFullDateTime = (instant: string): string => `${formatDate(toVenueDate(instant))}, ${formatTime(instant)}`;
 
   return (
     <>
       {failureReason && (
-        <Banner tone="error" title={t('tickets.orders.failedTitle')} message={getErrorCodeMessage(failureReason)} />
+        <Banner
+          tone="error"
+          title={t('tickets.orders.failedTitle')}
+          message={t(`shop.failed.reasons.${failureReason}`)}
+        />
       )}
       {refundedAt && (
         <Banner
@@ -43,7 +47,7 @@ function ReceiptDetails({ order }: { order: Order }): ReactElement {
         <ListRow
           icon="clock-outline"
           tone="science"
-          title={formatDateTime(order.paidAt ?? order.createdAt)}
+          title={formatFullDateTime(order.paidAt ?? order.createdAt)}
           subtitle={t('tickets.orders.date')}
         />
         {card && (
@@ -58,7 +62,7 @@ function ReceiptDetails({ order }: { order: Order }): ReactElement {
           <ListRow
             icon="cash-refund"
             tone="warning"
-            title={formatDateTime(refundedAt)}
+            title={formatFullDateTime(refundedAt)}
             subtitle={t('tickets.orders.refundDate')}
           />
         )}

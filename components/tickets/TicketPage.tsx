@@ -21,6 +21,8 @@ const MIN_QR_SIZE = 200;
 /** The height of the holder, the perforation, the typed code and the session, which share the page with the QR code. */
 const RESERVED_HEIGHT = 170;
 const MIN_WIDTH_FOR_STATUS_TAG = 300;
+/** A longer name gets smaller type, so that the QR code keeps its room. */
+const MAX_TITLE_LENGTH = 12;
 const MAX_FONT_SCALE = 1.15;
 
 interface TicketPageProps {
@@ -56,6 +58,7 @@ export const TicketPage = memo(function TicketPage({ ticket, width, height, isAc
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { getHolderLabel, getTypeLabel } = useTicketLabels();
+  const holderLabel = getHolderLabel(ticket);
   const qrSize = Math.min(MAX_QR_SIZE, width, Math.max(MIN_QR_SIZE, height - RESERVED_HEIGHT));
 
   return (
@@ -64,8 +67,12 @@ export const TicketPage = memo(function TicketPage({ ticket, width, height, isAc
         <View accessible style={styles.holder}>
           <HolderAvatar ticket={ticket} size={52} />
           <View style={styles.holderTexts}>
-            <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1}>
-              {getHolderLabel(ticket)}
+            <Text
+              variant={holderLabel.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'title'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1}
+            >
+              {holderLabel}
             </Text>
             <Text variant="small" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {getTypeLabel(ticket)}
