@@ -14,7 +14,8 @@ export interface PlanRequest {
   children: { id: string; age: number; balance: number }[];
   activities: Activity[];
   existingItems: PlanItem[];
-  entranceNodeId: string;
+  /** Where the children are when the session starts. Undefined on a map without an entrance. */
+  entranceNodeId: string | undefined;
   /** Must be symmetric. `fromNodeId` is always a node that is already in the plan, so a lookup can cache by it. */
   getWalkingMinutes: (fromNodeId: string, toNodeId: string) => number;
 }
@@ -49,7 +50,8 @@ interface Candidate {
 }
 
 function createSchedules(request: PlanRequest, arrivalTime: number): ChildSchedule[] {
-  const arrival: Slot = { start: arrivalTime, end: arrivalTime, nodeId: request.entranceNodeId, currencyDelta: 0 };
+  const { entranceNodeId: nodeId } = request;
+  const arrivalSlots: Slot[] = nodeId ? [{ start: arrivalTime, end: arrivalTime, nodeId, currencyDelta: 0 }] : [];
 
   function toSlot(item: PlanItem): Slot {
     const activity = findActivity(request.activities, item);
@@ -62,7 +64,7 @@ function createSchedules(request: PlanRequest, arrivalTime: number): ChildSchedu
   return request.children.map((child) => ({
     ...child,
     slots: [
-      arrival,
+      ...arrivalSlots,
       ...request.existingItems.filter((item) => item.isAvailable && appliesToChild(item, child.id)).map(toSlot),
     ],
   }));

@@ -1,3 +1,8 @@
+import { ActivitiesScreen } from '@/app/authenticated/ActivitiesScreen';
+import { ActivityScreen } from '@/app/authenticated/ActivityScreen';
+import { EventScreen } from '@/app/authenticated/EventScreen';
+import { PlanMyDayScreen } from '@/app/authenticated/PlanMyDayScreen';
+
 import type { StackScreens, TabScreens } from '../types';
 
 export type ActivitiesTabParamList = {
@@ -10,6 +15,10 @@ export type ActivitiesParamList = {
   PlanMyDay: { date: string };
 };
 
-export const activitiesTabScreens: TabScreens<ActivitiesTabParamList> = {};
+export const activitiesTabScreens: TabScreens<ActivitiesTabParamList> = { Activities: { component: ActivitiesScreen } };
 
-export const activitiesScreens: StackScreens<ActivitiesParamList> = {};
+export const activitiesScreens: StackScreens<ActivitiesParamList> = {
+  Activity: { component: ActivityScreen },
+  Event: { component: EventScreen },
+  PlanMyDay: { component: PlanMyDayScreen },
+};

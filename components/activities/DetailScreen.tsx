@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getZoneTone, radii, spacing } from '@/constants/theme';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { IconButton } from '@/shared/components/IconButton';
+import { ZoneScene } from '@/shared/components/Illustration';
+import { Screen } from '@/shared/components/Screen';
+import { Skeleton } from '@/shared/components/Skeleton';
+import { Tag } from '@/shared/components/Tag';
+import { Text } from '@/shared/components/Text';
+
+const SCENE_HEIGHT_PER_WINDOW_HEIGHT = 0.3;
+
+interface DetailScreenProps {
+  zoneId: string;
+  locationName: string;
+  floor: number;
+  title: string;
+  description: string;
+  onRefresh: () => Promise<unknown>;
+  /** The footer's buttons. */
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** The layout that a job and an event share: the zone's scene, with the details on a sheet over it. */
+export function DetailScreen(props: DetailScreenProps): ReactElement {
+  const { zoneId, locationName, floor, title, description, onRefresh, actions, children } = props;
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+
+  // The scene starts below the status bar, whose light icons in the dark theme would not show on the artwork.
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.backgroundStart }]}>
+      <IconButton
+        icon="arrow-left"
+        label={t('ui.back')}
+        onPress={() => navigation.goBack()}
+        style={[styles.back, { top: insets.top + spacing.md }]}
+      />
+      <Screen
+        isFullBleed
+        onRefresh={onRefresh}
+        contentStyle={{ backgroundColor: colors.surface }}
+        footer={<View style={styles.actions}>{actions}</View>}
+      >
+        <ZoneScene zoneId={zoneId} height={height * SCENE_HEIGHT_PER_WINDOW_HEIGHT} />
+        <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
+          <View style={styles.introduction}>
+            <View style={styles.tags}>
+              <Tag label={locationName} tone={getZoneTone(zoneId)} icon="map-marker" />
+              <Tag label={t('activities.floor', { floor })} />
+            </View>
+            <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
+              {title}
+            </Text>
+            <Text color="onSurfaceVariant">{description}</Text>
+          </View>
+          {children}
+        </View>
+      </Screen>
+    </View>
+  );
+}
+
+export function DetailSkeleton(): ReactElement {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton height={200} radius={radii.card} />
+      <Skeleton width="60%" height={28} />
+      <Skeleton />
+      <Skeleton height={88} radius={radii.card} />
+    </View>
+  );
+}
+
+export const detailActionStyle = { flexGrow: 1 };
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  back: { position: 'absolute', left: spacing.lg, zIndex: 1 },
+  sheet: {
+    gap: spacing.md,
+    marginTop: -radii.sheet,
+    padding: spacing.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  skeleton: { gap: spacing.md },
+  introduction: { gap: 6 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,108 @@
+import { expect, test } from '../support/fixtures';
+import { createJobItem, joinFamilyAsAdult, PLAN_DATE, readPlanSummary, savePlan } from '../support/plan';
+import { createChildren } from '../support/shop';
+
+const PLAN_PATH = `/plan/${PLAN_DATE}`;
+const TWO_JOBS = [createJobItem('fire-station', '10:20'), createJobItem('pizzeria', '11:00')];
+
+test('Plan my day fills the session around the existing item, without a warning', async ({
+  page,
+  app,
+  createAccount,
+}) => {
+  const parent = await createAccount();
+  await createChildren(parent, { Defne: 8, Kerem: 5 });
+  await savePlan(parent, [createJobItem('fire-station', '11:20')]);
+  await app.open(parent, { path: PLAN_PATH });
+
+  await page.getByRole('button', { name: 'Plan my day' }).click();
+  await expect(page.getByTestId('proposed-visit').nth(3)).toBeAttached();
+  const proposedCount = await page.getByTestId('proposed-visit').count();
+  await page.getByRole('button', { name: `Add ${proposedCount} jobs` }).click();
+
+  await expect(page.getByRole('status')).toContainText('added to your plan');
+  await expect(page.getByTestId('plan-item')).toHaveCount(proposedCount + 1);
+  await expect(page.getByText(/Overlaps|doesn’t suit/)).toHaveCount(0);
+  expect(await readPlanSummary(parent)).toContain('11:20 fire-station');
+});
+
+test('discarding a proposal saves nothing', async ({ page, app, createAccount }) => {
+  const parent = await createAccount();
+  await createChildren(parent, { Defne: 8 });
+  await app.open(parent, { path: PLAN_PATH });
+
+  await page.getByRole('button', { name: 'Plan my day' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page.getByText('The day is wide open')).toBeVisible();
+  expect(await readPlanSummary(parent)).toEqual([]);
+});
+
+test('dragging an item reschedules the plan, and undo restores it', async ({ page, app, createAccount }) => {
+  const parent = await createAccount();
+  await savePlan(parent, TWO_JOBS);
+  await app.open(parent, { path: PLAN_PATH });
+
+  const handle = await page.getByTestId('drag-handle').last().boundingBox();
+  const [x, y] = [handle.x + handle.width / 2, handle.y + handle.height / 2];
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, y - 90, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('status')).toContainText('Pizzeria moved to 10:30');
+  await expect(page.getByTestId('plan-item')).toHaveText([/Pizzeria/, /Fire Station/]);
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect.poll(() => readPlanSummary(parent)).toEqual(['10:20 fire-station', '11:00 pizzeria']);
+});
+
+test("an adult sees a parent's change live, without the items of a hidden child", async ({
+  page,
+  app,
+  createAccount,
+}) => {
+  const [parent, adult] = [await createAccount(), await createAccount()];
+  const [defne, kerem] = await createChildren(parent, { Defne: 8, Kerem: 5 });
+  await joinFamilyAsAdult(parent, adult, [defne.id]);
+  await app.open(adult, { path: PLAN_PATH });
+  await expect(page.getByText('When a parent adds jobs and events')).toBeVisible();
+
+  await savePlan(parent, [createJobItem('fire-station', '10:20', defne), createJobItem('pizzeria', '11:00', kerem)]);
+
+  await expect(page.getByTestId('plan-item')).toHaveText([/Fire Station.*Defne/]);
+});
+
+test('the catalog and the plan open after an offline restart', async ({ page, app, createAccount }) => {
+  const parent = await createAccount();
+  await savePlan(parent, TWO_JOBS);
+  await app.open(parent, { path: PLAN_PATH });
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await page.waitForFunction(() => localStorage.getItem('persist:queryCache')?.includes('Lantern Dance'));
+
+  await app.goOffline();
+  await app.restart();
+  await page.getByRole('tab', { name: 'Activities' }).click();
+
+  await expect(page.getByText('Space Centre')).toBeVisible();
+  await page.getByRole('tab', { name: 'My plan' }).click();
+  await expect(page.getByTestId('plan-item')).toHaveText([/Fire Station/, /Pizzeria/]);
+  await expect(page.getByRole('alert')).toContainText('Editing the plan needs a connection.');
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await page.getByText('City Parade').click();
+  await expect(page.getByRole('button', { name: 'Add to plan', exact: true })).toBeDisabled();
+});
+
+test.describe('on a phone in New York', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('a reminder fires 10 minutes before the start in Istanbul', async ({ page, app, createAccount }) => {
+    const parent = await createAccount({ reminderAlertsEnabled: true });
+    await savePlan(parent, [createJobItem('fire-station', '10:20')]);
+
+    await app.open(parent, { notificationPermission: 'granted' });
+
+    await expect
+      .poll(() => page.evaluate(() => window.minikent.services.reminderScheduler.scheduledReminders))
+      .toMatchObject([{ firesAt: new Date(`${PLAN_DATE}T07:10:00Z`), body: expect.stringContaining('10:20') }]);
+  });
+});
