@@ -33,6 +33,12 @@ function AdultForm({ adult }: { adult: Member }): ReactElement {
     navigation.goBack();
   }
 
+  /** The screen below may be the removed member's own. */
+  function returnToFamily(): void {
+    allowLeaving();
+    navigation.navigate('Tabs', { screen: 'Family' }, { pop: true });
+  }
+
   function savePermissions({ role, spendLimitDaily, canViewChildIds }: AdultPermissions): void {
     update.mutate(
       { memberId: adult.id, role, spendLimitDaily, canViewChildIds },
@@ -69,7 +75,7 @@ function AdultForm({ adult }: { adult: Member }): ReactElement {
         successMessage={t('family.memberRemoved', { name: adult.name })}
         mutation={removal}
         onConfirm={(callbacks) => removal.mutate({ memberId: adult.id }, callbacks)}
-        onCompleted={close}
+        onCompleted={returnToFamily}
       >
         <Banner tone="warning" icon="qrcode" message={t('family.removeAdult.ticketWarning')} />
       </DestructiveAction>

@@ -68,6 +68,12 @@ export function ChildForm({ child, defaultAvatarId = 'child-1', isLinkingWristba
     navigation.goBack();
   }
 
+  /** The screen below may be the removed member's own. */
+  function returnToFamily(): void {
+    allowLeaving();
+    navigation.navigate('Tabs', { screen: 'Family' }, { pop: true });
+  }
+
   function handleError(error: Error): void {
     playHaptic('error');
     if (toApiError(error).code === 'wristband_in_use') {
@@ -155,7 +161,7 @@ export function ChildForm({ child, defaultAvatarId = 'child-1', isLinkingWristba
         />
       </Card>
       {child ? (
-        <RemoveChildButton child={child} onRemoved={close} />
+        <RemoveChildButton child={child} onRemoved={returnToFamily} />
       ) : (
         <Banner tone="mino" message={t('family.childForm.walletNote')} />
       )}

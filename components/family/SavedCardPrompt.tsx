@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAddCardAction } from '@/components/payments/useAddCardAction';
 import { useCurrentMember } from '@/hooks/apis/members/useCurrentMember';
 import { useGetPaymentMethods } from '@/hooks/apis/paymentMethods/useGetPaymentMethods';
 import { Banner } from '@/shared/components/Banner';
@@ -10,7 +10,7 @@ import { Note } from '@/shared/components/Note';
 /** Adults pay with the account owner's card, which only the account owner can see or add. */
 export function SavedCardPrompt(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const addCardAction = useAddCardAction();
   const { member } = useCurrentMember();
   const { data: paymentMethods } = useGetPaymentMethods();
   const isAccountOwner = member?.isAccountOwner ?? true;
@@ -25,7 +25,7 @@ export function SavedCardPrompt(): ReactElement {
       icon="credit-card-plus-outline"
       title={t('family.card.promptTitle')}
       message={t('family.card.promptMessage')}
-      action={{ label: t('family.card.add'), onPress: () => navigation.navigate('SavedCards') }}
+      action={addCardAction}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { toTypedLiraAmount } from '@/helpers/amounts/parseAmount';
-import { createAdultSchema, type AdultPermissions } from '@/helpers/family/formSchemas';
+import { createAdultSchema, type AdultFormValues, type AdultPermissions } from '@/helpers/family/formSchemas';
 import type { Member } from '@/services/api/generated';
 import { useGetChildren } from '@/hooks/apis/members/useGetChildren';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
@@ -25,7 +25,7 @@ export function useAdultForm(adult?: Member): AdultForm {
   const { data: children = [] } = useGetChildren();
   const savedLimit = adult?.spendLimitDaily ?? null;
 
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm<AdultFormValues, unknown, AdultPermissions>({
     resolver: zodResolver(createAdultSchema(t, language)),
     defaultValues: {
       name: '',
