@@ -12,7 +12,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFullBrightness } from '@/hooks/useFullBrightness';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
-import type { Card as PaymentCard } from '@/services/api/generated';
+import type { PayerStatus } from '@/services/api/generated';
 import { Avatar } from '@/shared/components/Avatar';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -69,7 +69,7 @@ function PaymentCode({ latestPurchaseId, size }: { latestPurchaseId: string | un
 }
 
 interface PaymentCodeCardProps {
-  card: PaymentCard;
+  card: NonNullable<PayerStatus['card']>;
   latestPurchaseId: string | undefined;
 }
 
