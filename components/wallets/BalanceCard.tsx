@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-import { toVenueDate } from '@/helpers/dates/venueTime';
 import type { ChildWithBalance } from '@/helpers/wallets/childWithBalance';
 import { useCountingValue } from '@/hooks/useCountingValue';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useNow } from '@/hooks/useNow';
+import { useSyncTimeLabel } from '@/hooks/useSyncTimeLabel';
 import { Avatar } from '@/shared/components/Avatar';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -26,11 +25,10 @@ interface BalanceCardProps {
 
 export function BalanceCard({ child, syncedAt, onTransfer }: BalanceCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber, formatTime, formatDateTime } = useFormatters();
+  const { formatNumber } = useFormatters();
   const isOnline = useIsOnline();
   const shownBalance = useCountingValue(child.balance);
-  const isSyncedToday = toVenueDate(syncedAt) === toVenueDate(useNow());
-  const syncLabel = t('wallets.updatedAt', { time: isSyncedToday ? formatTime(syncedAt) : formatDateTime(syncedAt) });
+  const syncLabel = useSyncTimeLabel(syncedAt);
 
   return (
     <Card padding={0}>
