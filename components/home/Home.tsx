@@ -2,8 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JobsPreviewSection } from '@/components/activities/JobsPreviewSection';
 import { ChildBalancesSection } from '@/components/family/ChildBalancesSection';
 import { PromotionCard } from '@/components/inbox/PromotionCard';
+import { NextPlanItemSection } from '@/components/plan/NextPlanItemSection';
 import { radii } from '@/constants/theme';
 import { toVenueDate } from '@/helpers/dates/venueTime';
 import { getCurrentVisits, isSessionToday } from '@/helpers/tickets/groupTickets';
@@ -57,7 +59,9 @@ export function Home(): ReactElement {
             {visits.length === 0 && (
               <BuyTicketsCard hasVisitedBefore={groups.some(({ status }) => status === 'used')} />
             )}
+            <NextPlanItemSection />
             <ChildBalancesSection />
+            {!isVisitDay && <JobsPreviewSection />}
             <PromotionCard />
             <Shortcuts hasVisit={visits.length > 0} />
           </>

@@ -27,7 +27,7 @@ export function Shortcuts({ hasVisit }: { hasVisit: boolean }): ReactElement {
       <ListRow
         icon="qrcode-scan"
         tone="food"
-        title={t('home.shortcuts.pay')}
+        title={t('payments.title')}
         subtitle={t('home.shortcuts.payHint')}
         onPress={() => navigation.navigate('PayInVenue')}
       />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { formatTimeRange } from '@/helpers/formatting/formatTimeRange';
@@ -18,6 +18,9 @@ import { Text } from '@/shared/components/Text';
 
 import { useTicketLabels } from './useTicketLabels';
 
+/** In points at the default text size. Below it, the details would push the buttons out of view. */
+const MIN_HEIGHT_FOR_DETAILS = 700;
+
 interface PaymentSuccessSheetProps {
   orderId: string;
   onClose: () => void;
@@ -27,6 +30,8 @@ export function PaymentSuccessSheet({ orderId, onClose }: PaymentSuccessSheetPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatMoney } = useFormatters();
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForDetails = height / fontScale >= MIN_HEIGHT_FOR_DETAILS;
   const { getPartyLabel } = useTicketLabels();
   const { data: order } = useGetOrder(orderId);
   const tickets = useGetTickets().data?.items.filter((ticket) => ticket.orderId === orderId) ?? [];
@@ -46,7 +51,7 @@ export function PaymentSuccessSheet({ orderId, onClose }: PaymentSuccessSheetPro
       title={t('tickets.success.title')}
       message={t('tickets.success.body')}
     >
-      {order && (
+      {order && hasRoomForDetails && (
         <ListCard tone="neutral">
           <ListRow
             icon="calendar-heart"

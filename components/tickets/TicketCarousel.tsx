@@ -10,6 +10,9 @@ const PAGE_GAP = spacing.md;
 /** Leaves the edge of the neighbouring ticket in view. */
 const PAGE_MARGIN = 28;
 
+/** The bars above and below the pages. The estimate serves only the first frame, before the list is measured. */
+const ESTIMATED_CHROME_HEIGHT = 250;
+
 interface TicketCarouselProps {
   tickets: Ticket[];
   activeIndex: number;
@@ -20,7 +23,7 @@ interface TicketCarouselProps {
 export function TicketCarousel({ tickets, activeIndex, onActiveIndexChange, ref }: TicketCarouselProps): ReactElement {
   const windowSize = useWindowDimensions();
   const [initialIndex] = useState(activeIndex);
-  const [pageHeight, setPageHeight] = useState(windowSize.height);
+  const [pageHeight, setPageHeight] = useState(windowSize.height - ESTIMATED_CHROME_HEIGHT);
   const pageWidth = windowSize.width - 2 * PAGE_MARGIN;
   const pageInterval = pageWidth + PAGE_GAP;
 

@@ -24,7 +24,7 @@ export function TicketCode({ ticket, size }: { ticket: Ticket; size: number }): 
     return (
       <Appear effect="spring" accessible style={[styles.notice, { minHeight: size }]}>
         <IconTile isRound size={Math.round(size / 3)} {...TICKET_STATUS_STYLES[status]} />
-        <Text variant="title" align="center">
+        <Text variant="title" align="center" maxFontSizeMultiplier={1}>
           {t(`tickets.notice.${status}.title`)}
         </Text>
         <Text color="onSurfaceVariant" align="center">

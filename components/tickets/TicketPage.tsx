@@ -17,19 +17,38 @@ import { TicketStatusTag } from './TicketStatusTag';
 import { useTicketLabels } from './useTicketLabels';
 
 const MAX_QR_SIZE = 320;
-const MIN_QR_SIZE = 200;
-/** The height of the holder, the perforation, the typed code and the session, which share the page with the QR code. */
-const RESERVED_HEIGHT = 170;
-const MIN_WIDTH_FOR_STATUS_TAG = 300;
-/** A longer name gets smaller type, so that the QR code keeps its room. */
+/** A shorter page drops the artwork and the labels, and gives their room to the QR code. */
+const MIN_REGULAR_HEIGHT = 500;
+/** The height of the holder, the perforation, the typed code and the session on a compact page. */
+const COMPACT_RESERVED_HEIGHT = 150;
+/** A longer name gets smaller type. */
 const MAX_TITLE_LENGTH = 12;
 const MAX_FONT_SCALE = 1.15;
 
-interface TicketPageProps {
+interface TicketSectionProps {
   ticket: Ticket;
-  width: number;
-  height: number;
-  isActive: boolean;
+  isCompact: boolean;
+}
+
+function Holder({ ticket, isCompact }: TicketSectionProps): ReactElement {
+  const { getHolderLabel, getTypeLabel } = useTicketLabels();
+  const holderLabel = getHolderLabel(ticket);
+  const hasLargeName = !isCompact && holderLabel.length <= MAX_TITLE_LENGTH;
+
+  return (
+    <View accessible style={[styles.holder, isCompact && styles.compactHolder]}>
+      <HolderAvatar ticket={ticket} size={isCompact ? 44 : 52} />
+      <View style={styles.holderTexts}>
+        <Text variant={hasLargeName ? 'title' : 'heading'} numberOfLines={1} maxFontSizeMultiplier={1}>
+          {holderLabel}
+        </Text>
+        <Text variant="small" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {getTypeLabel(ticket)}
+        </Text>
+      </View>
+      {!isCompact && ticket.status === 'valid' && <TicketStatusTag status={ticket.status} />}
+    </View>
+  );
 }
 
 function SessionDetail({
@@ -53,33 +72,50 @@ function SessionDetail({
   );
 }
 
-/** One full-screen ticket. It is white in both themes, so that the gate's scanner gets the most contrast. */
-export const TicketPage = memo(function TicketPage({ ticket, width, height, isActive }: TicketPageProps): ReactElement {
+function Session({ ticket, isCompact }: TicketSectionProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { getHolderLabel, getTypeLabel } = useTicketLabels();
-  const holderLabel = getHolderLabel(ticket);
-  const qrSize = Math.min(MAX_QR_SIZE, width, Math.max(MIN_QR_SIZE, height - RESERVED_HEIGHT));
+
+  if (isCompact) {
+    return (
+      <Text
+        variant="small"
+        color="onSurfaceVariant"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.compactSession}
+      >
+        {`${formatDate(ticket.date, 'weekday')} · ${formatTimeRange(ticket)}`}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <View style={styles.session}>
+        <SessionDetail label={t('tickets.date')} value={formatDate(ticket.date, 'medium')} align="left" />
+        <SessionDetail label={t('tickets.session')} value={formatTimeRange(ticket)} align="right" />
+      </View>
+      <Illustration name="skyline-strip" />
+    </>
+  );
+}
+
+interface TicketPageProps {
+  ticket: Ticket;
+  width: number;
+  height: number;
+  isActive: boolean;
+}
+
+/** One full-screen ticket. It is white in both themes, so that the gate's scanner gets the most contrast. */
+export const TicketPage = memo(function TicketPage({ ticket, width, height, isActive }: TicketPageProps): ReactElement {
+  const isCompact = height < MIN_REGULAR_HEIGHT;
+  const qrSize = Math.min(MAX_QR_SIZE, width, height - COMPACT_RESERVED_HEIGHT);
 
   return (
     <ThemeProvider theme={lightTheme}>
       <View aria-hidden={!isActive} style={[styles.page, { width, height }, !isActive && styles.inactivePage]}>
-        <View accessible style={styles.holder}>
-          <HolderAvatar ticket={ticket} size={52} />
-          <View style={styles.holderTexts}>
-            <Text
-              variant={holderLabel.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'title'}
-              numberOfLines={2}
-              maxFontSizeMultiplier={1}
-            >
-              {holderLabel}
-            </Text>
-            <Text variant="small" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {getTypeLabel(ticket)}
-            </Text>
-          </View>
-          {width >= MIN_WIDTH_FOR_STATUS_TAG && <TicketStatusTag status={ticket.status} />}
-        </View>
+        <Holder ticket={ticket} isCompact={isCompact} />
         <Perforation />
         <ScrollView
           tabIndex={isActive ? 0 : -1}
@@ -88,11 +124,7 @@ export const TicketPage = memo(function TicketPage({ ticket, width, height, isAc
           contentContainerStyle={styles.bodyContent}
         >
           <TicketCode ticket={ticket} size={qrSize} />
-          <View style={styles.session}>
-            <SessionDetail label={t('tickets.date')} value={formatDate(ticket.date, 'weekday')} align="left" />
-            <SessionDetail label={t('tickets.session')} value={formatTimeRange(ticket)} align="right" />
-          </View>
-          <Illustration name="skyline-strip" />
+          <Session ticket={ticket} isCompact={isCompact} />
         </ScrollView>
       </View>
     </ThemeProvider>
@@ -110,6 +142,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     backgroundColor: lightTheme.colors.surface,
   },
+  compactHolder: { paddingTop: spacing.md, paddingBottom: 0 },
+  compactSession: { paddingBottom: spacing.md },
   holderTexts: { flex: 1 },
   body: { backgroundColor: lightTheme.colors.surface },
   bodyContent: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs },

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   holders: { flexGrow: 1, justifyContent: 'space-evenly', paddingTop: 14, paddingHorizontal: spacing.xs },
-  holder: { alignItems: 'center', minWidth: 76, maxWidth: 110, paddingHorizontal: spacing.xs },
+  holder: { alignItems: 'center', minWidth: 68, maxWidth: 110, paddingHorizontal: spacing.xs },
   holderName: { marginTop: spacing.xs },
   footer: { padding: spacing.lg, paddingTop: spacing.xs },
 });

@@ -96,6 +96,15 @@ test('a stored ticket opens on Wi-Fi that answers no request', async ({ page, ap
   expect(await decodeQrCode(page)).toBe(ticket.qrPayload);
 });
 
+test('a link opens its ticket on a cold start', async ({ page, app, backend, createAccount }) => {
+  const account = await createAccount();
+  const orderId = await buyTickets(account, { sessionId: backend.openSessionId });
+
+  await app.open(account, { path: `/tickets/${orderId}` });
+
+  await expect(getQrCode(page)).toBeVisible();
+});
+
 test.describe('in the dark theme', () => {
   test.use({ colorScheme: 'dark' });
 
@@ -124,13 +133,13 @@ test.describe('on a phone in New York', () => {
       endTime: '14:00',
       capacity: 10,
     });
-    const [ticket] = await openHomeWithTickets({ page, app, createAccount }, { sessionId: session.id });
+    await openHomeWithTickets({ page, app, createAccount }, { sessionId: session.id });
     await app.goOffline();
 
     await page.clock.setFixedTime(`${date}T10:59:00Z`);
-    await app.open(undefined, { path: `/tickets/${ticket.orderId}` });
-    await expect(getQrCode(page)).toBeVisible();
-    await expect(page.getByText(/^\w{3} 12 Jun$/)).toBeVisible();
+    await app.restart();
+    await showTickets(page);
+    await expect(page.getByText(/^12 June \d{4}$/)).toBeVisible();
     await expect(page.getByText('10:00–14:00').last()).toBeVisible();
 
     await page.clock.setFixedTime(`${date}T11:01:00Z`);

@@ -1,5 +1,7 @@
 import { buyTickets, getBirthDate } from '../../dev/orders';
 import { runSql } from '../../dev/databases';
+import { addCalendarDays, toVenueDate, toVenueTime } from '../../helpers/dates/venueTime';
+import { addAdult, addChild } from '../support/family';
 import { expect, test } from '../support/gallery';
 import { createChildren } from '../support/shop';
 import { createFutureSession, listOrderTickets, moveSessionBack } from '../support/tickets';
@@ -28,12 +30,27 @@ async function createOrderHistory(backend, account, holders) {
   return refundedOrderId;
 }
 
+/** Plans the fire station's next start, today if one is left and otherwise tomorrow. */
+async function planNextActivity(account, memberId) {
+  const { data: activities } = await account.api.get('/activities');
+  const { id: refId, startTimes } = activities.items.find((activity) => activity.id === 'fire-station');
+  const startTimeToday = startTimes.find((startTime) => startTime > toVenueTime(Date.now()));
+  const date = addCalendarDays(toVenueDate(Date.now()), startTimeToday ? 0 : 1);
+  const item = { refType: 'activity', refId, memberId, startTime: startTimeToday ?? startTimes[0] };
+  await account.api.put(`/plan?date=${date}`, { version: 0, items: [item] });
+}
+
 test('a family on its visit day', async ({ page, app, backend, createAccount, capture, t }) => {
   const account = await createAccount();
-  const holders = toHolders(await createChildren(account, { Defne: 8, Kerem: 5 }));
+  const holders = toHolders([
+    await addChild(backend, account, { name: 'Defne', avatarId: 'child-1', balance: 85 }),
+    await addChild(backend, account, { name: 'Kerem', avatarId: 'child-2', age: 5, balance: 45 }),
+  ]);
   const refundedOrderId = await createOrderHistory(backend, account, holders);
   const orderId = await buyTickets(account, { sessionId: backend.openSessionId, holders, adultCount: 2 });
   const qrCode = page.getByRole('img', { name: t('tickets.pager.qrCode', { holder: '' }).trim() });
+
+  await planNextActivity(account, holders[0].memberId);
 
   await app.open(account);
   await expect(page.getByText(t('home.visit.todaysTickets'))).toBeVisible();
@@ -42,7 +59,7 @@ test('a family on its visit day', async ({ page, app, backend, createAccount, ca
   await capture('home', 'scrolled');
 
   await app.navigate('Tickets', { paidOrderId: orderId });
-  await expect(page.getByText(t('tickets.orders.status.paid'))).toBeVisible();
+  await expect(page.getByText(t('tickets.success.title'))).toBeVisible();
   await capture('tickets', 'payment-succeeded');
   await page.getByRole('button', { name: t('tickets.success.seeTickets') }).click();
   await capture('tickets', 'content');
@@ -137,12 +154,7 @@ test('a large family with a visit ahead', async ({ page, app, backend, createAcc
   await capture('ticket-pager', 'large-family');
 
   const adult = await createAccount({ displayName: 'Mert Yılmaz' });
-  const invite = await account.api.post('/invites', {
-    role: 'adult',
-    spendLimitDaily: 200,
-    canViewChildIds: [children[1].id],
-  });
-  await adult.api.post('/invites/accept', { code: invite.data.code });
+  await addAdult(account, adult, { canViewChildIds: [children[1].id] });
   await page.evaluate(() => localStorage.clear());
   await app.open(adult);
   await expect(page.getByRole('button', { name: t('home.visit.showTickets') })).toBeVisible();

@@ -32,5 +32,7 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Formats a `YYYY-MM-DD` date. The result does not depend on the phone's time zone. */
 export function formatDate(date: string, style: DateStyle, language: Language): string {
-  return format(toLocalDate(date), DATE_PATTERNS[style][language], { locale: DATE_LOCALES[language] });
+  const text = format(toLocalDate(date), DATE_PATTERNS[style][language], { locale: DATE_LOCALES[language] });
+  // date-fns abbreviates Cumartesi as "Cts"; Turkish phones and calendars write "Cmt".
+  return text.replace('Cts', 'Cmt');
 }
