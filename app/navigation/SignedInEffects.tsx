@@ -1,4 +1,5 @@
 import { useNotificationDelivery } from '@/components/inbox/useNotificationDelivery';
+import { useVenueLayout } from '@/components/map/useVenueLayout';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useReminderSync } from '@/hooks/useReminderSync';
 import { useResumePendingOrder } from '@/hooks/useResumePendingOrder';
@@ -12,5 +13,7 @@ export function SignedInEffects(): null {
   useLiveUpdates();
   useReminderSync();
   useNotificationDelivery();
+  // Caches the map before the visit, so that it opens offline even if its tab was never shown.
+  useVenueLayout();
   return null;
 }

@@ -4,19 +4,21 @@ import type { PermissionStatus } from '@/services/permissionStatus';
 import type { QrCameraProps, QrScanner } from '@/services/qrScanner';
 
 export interface FakeQrScanner extends QrScanner {
+  isScanning(): boolean;
   /** Holds a QR code in front of the mounted camera. */
   scan(payload: string): void;
+  failCamera(): void;
 }
 
 export function createFakeQrScanner(initialPermission: PermissionStatus): FakeQrScanner {
-  const scanListeners = new Set<QrCameraProps['onScan']>();
+  const cameras = new Set<QrCameraProps>();
   let permission = initialPermission;
 
-  function FakeQrCamera({ onScan }: QrCameraProps): null {
+  function FakeQrCamera(props: QrCameraProps): null {
     useEffect(() => {
-      scanListeners.add(onScan);
-      return () => void scanListeners.delete(onScan);
-    }, [onScan]);
+      cameras.add(props);
+      return () => void cameras.delete(props);
+    }, [props]);
     return null;
   }
 
@@ -27,6 +29,12 @@ export function createFakeQrScanner(initialPermission: PermissionStatus): FakeQr
       permission = permission === 'denied' ? 'denied' : 'granted';
       return permission;
     },
-    scan: (payload) => scanListeners.forEach((listener) => listener(payload)),
+    /** Stands for a user who turns the permission on in the system settings. */
+    async openSettings() {
+      permission = 'granted';
+    },
+    isScanning: () => cameras.size > 0,
+    scan: (payload) => cameras.forEach((camera) => camera.onScan(payload)),
+    failCamera: () => cameras.forEach((camera) => camera.onError()),
   };
 }

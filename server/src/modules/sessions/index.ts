@@ -1,4 +1,5 @@
 import type { ServerModule } from '../ServerModule.js';
+import { rescheduleNoticeJob } from './rescheduleNoticeJob.js';
 import { sessionRoutes } from './routes.js';
 
-export const sessionsModule: ServerModule = { routes: sessionRoutes };
+export const sessionsModule: ServerModule = { routes: sessionRoutes, jobs: [rescheduleNoticeJob] };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isEqual } from 'date-fns/isEqual';
 import { and, eq, isNull } from 'drizzle-orm';
 import { ApiError, createValidationError } from '../../common/ApiError.js';
 import { claimIdempotencyKey, type IdempotentRequest } from '../../common/idempotency.js';
@@ -7,6 +8,7 @@ import { getFirstRow, runTransaction } from '../../db/database.js';
 import type { DatabaseDependencies } from '../../dependencies.js';
 import { publishUpdate } from '../live-updates/liveUpdate.js';
 import { serializeSession } from './readSessions.js';
+import { rescheduleNoticeJob } from './rescheduleNoticeJob.js';
 import type { Session, SessionRequest } from './schemas.js';
 import { sessions } from './tables.js';
 
@@ -58,9 +60,10 @@ export function updateSession(
     const values = { ...changes, ...getSessionInterval({ ...session, ...changes }) };
     await transaction.update(sessions).set(values).where(eq(sessions.id, sessionId));
 
-    const isRescheduled = +values.startsAt !== +session.startsAt || +values.endsAt !== +session.endsAt;
+    const isRescheduled = !isEqual(values.startsAt, session.startsAt) || !isEqual(values.endsAt, session.endsAt);
     if (isRescheduled && session.takenSeatCount > 0) {
       await publishUpdate(transaction, { type: 'everyone' }, ['tickets', 'orders']);
+      await rescheduleNoticeJob.enqueue(transaction, { sessionId, changeId: randomUUID() });
     }
     return serializeSession({ ...session, ...values }, clock.now());
   });
