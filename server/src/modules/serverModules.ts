@@ -3,6 +3,7 @@ import { authModule } from './auth/index.js';
 import { catalogModule } from './catalog/index.js';
 import { familyModule } from './family/index.js';
 import { healthModule } from './health/index.js';
+import { invariantsModule } from './invariants/index.js';
 import { liveUpdatesModule } from './live-updates/index.js';
 import { maintenanceModule } from './maintenance/index.js';
 import { notificationsModule } from './notifications/index.js';
@@ -34,6 +35,7 @@ export const serverModules = [
   paymentsModule,
   apiKeysModule,
   healthModule,
+  invariantsModule,
   maintenanceModule,
 ];
 

@@ -1,15 +1,12 @@
 import type { Database } from '../../db/database.js';
 import type { UserCaller } from '../auth/authenticateUser.js';
 import { isParent } from '../family/access.js';
-import { getOrderViewer, listOrders } from './readOrders.js';
+import { getOrderViewer, listOrdersOfPayer } from './readOrders.js';
 import type { Order } from './schemas.js';
 
-const UNLIMITED_PAGE = { limit: Number.MAX_SAFE_INTEGER - 1 };
-
-/** Another parent's card and payment are private to them, so the export holds only the orders that the caller paid. */
+/** Another parent's card and payment are private to them, so the export holds only the caller's own orders. */
 export async function exportOrdersData(database: Database, caller: UserCaller): Promise<{ orders: Order[] }> {
-  if (!isParent(caller)) return { orders: [] };
-
-  const { items } = await listOrders(database, getOrderViewer(caller), UNLIMITED_PAGE);
-  return { orders: items.filter((order) => order.userId === caller.userId) };
+  const viewer = isParent(caller) ? getOrderViewer(caller) : { userId: caller.userId, familyId: null };
+  const orders = await listOrdersOfPayer(database, viewer);
+  return { orders: orders.map((order) => ({ ...order, paymentUrl: null })) };
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, lt, or, sql } from 'drizzle-orm';
 import { ApiError } from '../../common/ApiError.js';
 import { convertToLira } from '../../common/money.js';
 import { createPage, getPageBounds, type Page, type PageQuery } from '../../common/pagination.js';
@@ -68,14 +68,14 @@ const selectOrder = definePreparedQuery('select_order', (database) =>
   selectOrders(database).where(and(eq(orders.id, sql.placeholder('orderId')), isFamilyOrder)),
 );
 
-/** A draft, open or expired, is not part of the history. */
+/** An order whose payment never started is not part of the history. */
 const selectOrderPage = definePreparedQuery('select_order_page', (database) =>
   selectOrders(database)
     .where(
       and(
         isFamilyOrder,
         lt(orders.sequenceNumber, sql.placeholder('sequenceBound')),
-        sql`${orders.status} <> 'draft' AND ${orders.failureReason} IS DISTINCT FROM 'order_expired'`,
+        or(isNotNull(orders.chargeId), isNotNull(orders.paidAt)),
       ),
     )
     .orderBy(desc(orders.sequenceNumber))
@@ -142,4 +142,13 @@ export async function readOrder(database: Database, viewer: OrderViewer, orderId
 export async function listOrders(database: Database, viewer: OrderViewer, query: PageQuery): Promise<Page<Order>> {
   const rows = await selectOrderPage(database, { familyId: viewer.familyId, ...getPageBounds(query) });
   return createPage(rows, query, (row) => serializeOrder(row, viewer));
+}
+
+/** Includes the orders paid in a former family. Holders are named only while `viewer.familyId` is their family. */
+export async function listOrdersOfPayer(database: Database, viewer: OrderViewer): Promise<Order[]> {
+  const rows = await selectOrders(database)
+    .where(eq(orders.userId, viewer.userId))
+    .orderBy(orders.sequenceNumber)
+    .execute({ familyId: viewer.familyId });
+  return rows.map((row) => serializeOrder(row, viewer));
 }
