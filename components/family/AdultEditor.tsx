@@ -74,7 +74,7 @@ function AdultForm({ adult }: { adult: Member }): ReactElement {
         message={t('family.removeAdult.message')}
         successMessage={t('family.memberRemoved', { name: adult.name })}
         mutation={removal}
-        onConfirm={(callbacks) => removal.mutate({ memberId: adult.id }, callbacks)}
+        onConfirm={() => removal.mutateAsync({ memberId: adult.id })}
         onCompleted={returnToFamily}
       >
         <Banner tone="warning" icon="qrcode" message={t('family.removeAdult.ticketWarning')} />

@@ -17,6 +17,8 @@ import { Text } from '@/shared/components/Text';
 
 import { useChildNames } from './useChildNames';
 
+const MAX_NAMED_CHILD_COUNT = 2;
+
 function SpendingToday({ spent, limit }: { spent: number; limit: number | null }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -39,9 +41,23 @@ function SpendingToday({ spent, limit }: { spent: number; limit: number | null }
   );
 }
 
+function VisibleChildren({ childIds }: { childIds: string[] }): ReactElement {
+  const { t } = useTranslation();
+  const names = useChildNames(childIds);
+  const seesManyChildren = childIds.length > MAX_NAMED_CHILD_COUNT;
+  const summary = seesManyChildren
+    ? t('family.seesManyChildren', { childCount: childIds.length })
+    : t('family.seesChildren', { names });
+
+  return (
+    <Text variant="caption" color="onSurfaceVariant" style={styles.shrinking}>
+      {childIds.length > 0 ? summary : t('family.seesNoChildren')}
+    </Text>
+  );
+}
+
 function AdultSummary({ adult, isEditable }: AdultRowProps): ReactElement {
   const { t } = useTranslation();
-  const childNames = useChildNames(adult.canViewChildIds);
 
   return (
     <>
@@ -54,11 +70,7 @@ function AdultSummary({ adult, isEditable }: AdultRowProps): ReactElement {
           {adult.role === 'owner' && (
             <Tag tone="primary" label={t(adult.isAccountOwner ? 'family.accountOwner' : 'family.roles.owner.title')} />
           )}
-          {adult.role === 'adult' && isEditable && (
-            <Text variant="caption" color="onSurfaceVariant" numberOfLines={2} style={styles.shrinking}>
-              {childNames ? t('family.seesChildren', { names: childNames }) : t('family.seesNoChildren')}
-            </Text>
-          )}
+          {adult.role === 'adult' && isEditable && <VisibleChildren childIds={adult.canViewChildIds} />}
         </View>
         {adult.spentTodayTRY !== null && <SpendingToday spent={adult.spentTodayTRY} limit={adult.spendLimitDaily} />}
       </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { findBalance, type Child } from '@/helpers/family/members';
@@ -18,15 +18,19 @@ import { AddChildPrompt } from './AddChildPrompt';
 import { LinkWristbandPrompts } from './LinkWristbandPrompts';
 import { useSyncTimeLabel } from '@/hooks/useSyncTimeLabel';
 
+const MIN_TILE_WIDTH = 150;
+const MIN_LONG_BALANCE = 1000;
+
 function BalanceTile({ child, balance }: { child: Child; balance: number | undefined }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Card
       padding={spacing.md}
       onPress={() => navigation.navigate('ChildWallet', { memberId: child.id })}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
       <Avatar avatarId={child.avatarId} size={48} />
       <View style={styles.texts}>
@@ -38,7 +42,7 @@ function BalanceTile({ child, balance }: { child: Child; balance: number | undef
             {t('family.openWallet')}
           </Text>
         ) : (
-          <MinoAmount amount={balance} />
+          <MinoAmount amount={balance} variant={balance < MIN_LONG_BALANCE ? 'title' : 'bodyStrong'} />
         )}
       </View>
     </Card>
@@ -61,20 +65,19 @@ export function ChildBalancesSection(): ReactElement | null {
   return (
     <>
       <SectionHeader title={t('family.balances')} caption={syncTimeLabel} />
+      {isParent && <LinkWristbandPrompts childMembers={children} />}
       <View style={styles.grid}>
         {children.map((child) => (
           <BalanceTile key={child.id} child={child} balance={findBalance(walletsQuery.data, child.id)} />
         ))}
       </View>
-      {isParent && <LinkWristbandPrompts childMembers={children} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  // A tile that is too narrow for its balance takes the whole row.
-  tile: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, minWidth: '48%', gap: 10 },
-  texts: { flexShrink: 1 },
-  name: { maxWidth: 160 },
+  tile: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, gap: 10 },
+  texts: { flex: 1, alignItems: 'flex-start' },
+  name: { alignSelf: 'stretch' },
 });

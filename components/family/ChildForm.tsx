@@ -76,8 +76,10 @@ export function ChildForm({ child, defaultAvatarId = 'child-1', isLinkingWristba
 
   function handleError(error: Error): void {
     playHaptic('error');
-    if (toApiError(error).code === 'wristband_in_use') {
-      form.setError('wristbandCode', { message: getErrorMessage(error) }, { shouldFocus: true });
+    const { code } = toApiError(error);
+    if (code === 'wristband_in_use' || code === 'rate_limited') {
+      const message = code === 'rate_limited' ? t('family.childForm.wristbandLimitReached') : getErrorMessage(error);
+      form.setError('wristbandCode', { message }, { shouldFocus: true });
       mutation.reset();
     } else if (markInvalidFields(error)) {
       mutation.reset();

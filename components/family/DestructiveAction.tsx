@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { playHaptic } from '@/services/haptics';
 import { Button } from '@/shared/components/Button';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import type { IconName } from '@/shared/components/Icon';
@@ -15,8 +16,8 @@ interface DestructiveActionProps {
   confirmLabel?: string;
   successMessage: string;
   mutation: { isPending: boolean; error: Error | null; reset: () => void };
-  /** Starts `mutation` with these callbacks. */
-  onConfirm: (callbacks: { onSuccess: () => void }) => void;
+  /** Calls the `mutateAsync` of `mutation`. The callbacks of `mutate` are dropped if a live update unmounts the button. */
+  onConfirm: () => Promise<unknown>;
   onCompleted?: () => void;
   /** Shown in the sheet, above its buttons. */
   children?: ReactNode;
@@ -55,7 +56,7 @@ export function DestructiveAction({
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         confirmLabel={confirmLabel}
-        onConfirm={() => onConfirm({ onSuccess: handleSuccess })}
+        onConfirm={() => void onConfirm().then(handleSuccess, () => playHaptic('error'))}
         errorMessage={mutation.error ? getErrorMessage(mutation.error) : undefined}
         isBusy={mutation.isPending}
         isDanger

@@ -94,7 +94,7 @@ function OpenInvite({ invite }: { invite: Invite }): ReactElement {
         message={t('family.revoke.message')}
         successMessage={t('family.revoke.done')}
         mutation={revocation}
-        onConfirm={(callbacks) => revocation.mutate(invite.id, callbacks)}
+        onConfirm={() => revocation.mutateAsync(invite.id)}
         onCompleted={() => navigation.goBack()}
       />
     </>

@@ -17,7 +17,7 @@ export function LeaveFamilyButton({ memberId }: { memberId: string }): ReactElem
       message={t('family.leave.message')}
       successMessage={t('family.leave.done')}
       mutation={removal}
-      onConfirm={(callbacks) => removal.mutate({ memberId }, callbacks)}
+      onConfirm={() => removal.mutateAsync({ memberId })}
     />
   );
 }

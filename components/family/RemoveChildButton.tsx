@@ -42,7 +42,7 @@ export function RemoveChildButton({ child, onRemoved }: RemoveChildButtonProps):
       confirmLabel={t(targetId ? 'family.removeChild.transferAndRemove' : 'family.removeChild.action')}
       successMessage={t('family.memberRemoved', { name: child.name })}
       mutation={removal}
-      onConfirm={(callbacks) => removal.mutate({ memberId: child.id, balanceTargetMemberId: targetId }, callbacks)}
+      onConfirm={() => removal.mutateAsync({ memberId: child.id, balanceTargetMemberId: targetId })}
       onCompleted={onRemoved}
     >
       {balance !== undefined && balance > 0 && (

@@ -30,7 +30,7 @@ export function SpendLimitField({ control }: { control: AdultFormControl }): Rea
 
   return (
     <>
-      <Card style={[styles.card, isUnlimited && styles.switchOnlyCard]}>
+      <Card padding={0} style={[styles.card, isUnlimited && styles.switchOnlyCard]}>
         {!isUnlimited && (
           <FormTextField
             control={control}
@@ -66,6 +66,6 @@ export function SpendLimitField({ control }: { control: AdultFormControl }): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingBottom: spacing.xs },
+  card: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
   switchOnlyCard: { paddingTop: spacing.xs },
 });

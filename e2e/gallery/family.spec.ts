@@ -29,7 +29,8 @@ test('a new family', async ({ page, app, backend, createAccount, capture, langua
   const getButton = (key: string) => page.getByRole('button', { name: t(key), exact: true });
   const getField = (key: string) => page.getByRole('textbox', { name: t(key), exact: true });
   const otherChild = await addChild(backend, await createAccount());
-  await app.open(await createAccount());
+  const parent = await createAccount();
+  await app.open(parent);
 
   await app.navigate('Family');
   await expect(page.getByText(t('family.empty.title'))).toBeVisible();
@@ -57,8 +58,11 @@ test('a new family', async ({ page, app, backend, createAccount, capture, langua
   await getButton('family.childForm.add').click();
   await expect(page.getByText(t('family.noWristband'))).toBeVisible();
   await capture('family', 'one-child');
+  await expect(page.getByText(t('family.childForm.added', { name: 'Defne' }))).toBeHidden();
 
   await getButton('family.inviteAdult').click();
+  await getField('family.invite.name').waitFor();
+  await capture('invite-form', 'empty');
   await getField('family.invite.name').fill('Ayşe');
   await getField('family.permissions.spendLimit').fill('200');
   await page.getByRole('switch', { name: 'Defne' }).click();
@@ -73,6 +77,12 @@ test('a new family', async ({ page, app, backend, createAccount, capture, langua
   await capture('invite', 'content');
   await getButton('family.revoke.action').click();
   await capture('invite', 'revoke');
+  await getButton('ui.cancel').click();
+
+  const { data: invites } = await parent.api.get('/invites');
+  await parent.api.delete(`/invites/${invites.items[0].id}`);
+  await expect(page.getByText(t('family.invite.closedTitle'))).toBeVisible();
+  await capture('invite', 'closed');
 });
 
 test("a parent's view", async ({ page, app, backend, createAccount, capture, t }) => {
@@ -146,16 +156,17 @@ test('a large family', async ({ page, app, backend, createAccount, capture, t })
   await capture('family', 'open-invite');
 });
 
-test('loading and failure', async ({ page, app, createAccount, capture, t }) => {
+test('loading', async ({ page, app, createAccount, capture, t }) => {
   await app.stallRequests('/members');
   await app.open(await createAccount());
   await app.navigate('Family');
   await page.getByRole('progressbar').first().waitFor();
   await capture('family', 'loading');
+});
 
-  await app.restoreRequests();
+test('a failed load', async ({ page, app, createAccount, capture, t }) => {
   await app.failRequests('/members');
-  await app.restart();
+  await app.open(await createAccount());
   await app.navigate('Family');
   await page.getByRole('button', { name: t('ui.tryAgain') }).waitFor();
   await capture('family', 'error');

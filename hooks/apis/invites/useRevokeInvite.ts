@@ -8,7 +8,7 @@ export function useRevokeInvite() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (inviteId: string) => revokeInvite(inviteId),
-    // Not awaited: the refetch unmounts the invite's screen, and with it the callbacks passed to `mutate`.
+    // Not awaited, so that the invite's screen closes before the refetch empties it.
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: INVITES_QUERY_KEY }),
   });
 }

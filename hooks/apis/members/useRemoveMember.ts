@@ -8,7 +8,7 @@ export function useRemoveMember() {
   const invalidateFamily = useInvalidateFamily();
   return useMutation({
     mutationFn: ({ memberId, ...params }: RemoveMemberParams & { memberId: string }) => removeMember(memberId, params),
-    // Not awaited: the refetch unmounts the member's screen, and with it the callbacks passed to `mutate`.
+    // Not awaited, so that the member's screen closes before the refetch empties it.
     onSuccess: () => void invalidateFamily(),
   });
 }
