@@ -100,7 +100,7 @@ describe("the account owner's deletion", () => {
     await server.runQueuedJobs();
 
     const { chargeId } = await readOrder(pendingOrder.id);
-    expect(server.processor.listPayments(chargeId).map(({ status }) => status)).toEqual(['refunded']);
+    expect(server.processor.listPayments(chargeId).map(({ refundCount }) => refundCount)).toEqual([1]);
   });
 
   it('leaves the other adult an empty account', async () => {

@@ -42,9 +42,7 @@ async function countUnusedTickets(
   const unusedTicketCounts = await database
     .select({
       ticketCount: sql`count(*) FILTER (WHERE ${tickets.status} = 'valid')`.mapWith(Number),
-      isRefunded: sql<
-        boolean | null
-      >`${ne(orders.userId, family.ownerUserId)} AND bool_and(${tickets.status} = 'valid')`,
+      isRefunded: sql<boolean>`${orders.userId} IS DISTINCT FROM ${family.ownerUserId} AND bool_and(${tickets.status} = 'valid')`,
     })
     .from(orders)
     .innerJoin(sessions, eq(sessions.id, orders.sessionId))
