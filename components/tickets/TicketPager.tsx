@@ -46,6 +46,11 @@ function OrderTickets({ tickets, initialTicketId, isOffline }: OrderTicketsProps
     void playHaptic('selection');
   }
 
+  function selectTicket(index: number): void {
+    activateTicket(index);
+    carouselRef.current?.scrollToIndex({ index, animated: false });
+  }
+
   return (
     <Gradient
       variant="primary"
@@ -64,13 +69,7 @@ function OrderTickets({ tickets, initialTicketId, isOffline }: OrderTicketsProps
         activeIndex={activeIndex}
         onActiveIndexChange={activateTicket}
       />
-      {tickets.length > 1 && (
-        <HolderSelector
-          tickets={tickets}
-          activeIndex={activeIndex}
-          onSelect={(index) => carouselRef.current?.scrollToIndex({ index, animated: false })}
-        />
-      )}
+      {tickets.length > 1 && <HolderSelector tickets={tickets} activeIndex={activeIndex} onSelect={selectTicket} />}
     </Gradient>
   );
 }
