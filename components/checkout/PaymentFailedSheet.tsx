@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { formatCard } from '@/helpers/formatting/formatCard';
+import { formatTimeRange } from '@/helpers/formatting/formatTimeRange';
+import { isSessionRefusal } from '@/helpers/ticket-shop/orderRules';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Order } from '@/services/api/generated';
 import { Banner } from '@/shared/components/Banner';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
-
-const SESSION_FAILURE_REASONS = ['session_full', 'session_cancelled', 'sale_closed'];
 
 interface PaymentFailedSheetProps {
   order: Order;
@@ -33,10 +33,9 @@ export function PaymentFailedSheet({
   const { formatDate, formatMoney } = useFormatters();
   const isOnline = useIsOnline();
   const reason = order.failureReason ?? 'card_declined';
-  const isSessionFailure = SESSION_FAILURE_REASONS.includes(reason);
-  const { date, startTime, endTime } = order.session;
+  const isSessionFailure = isSessionRefusal(reason);
   const details = isSessionFailure
-    ? [formatDate(date, 'long'), `${startTime}–${endTime}`]
+    ? [formatDate(order.session.date, 'long'), formatTimeRange(order.session)]
     : [order.card && formatCard(order.card), formatMoney(order.totalTRY)];
 
   return (

@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { toApiError } from '@/services/api/apiError';
 import type { Order, PaymentMethod } from '@/services/api/generated';
 import { AppBar } from '@/shared/components/AppBar';
 import { Banner } from '@/shared/components/Banner';
@@ -15,6 +13,7 @@ import { Screen } from '@/shared/components/Screen';
 
 import { EntryGrantBanner } from './EntryGrantBanner';
 import { OrderSummary } from './OrderSummary';
+import { PaymentErrorBanner } from './PaymentErrorBanner';
 import { PaymentFailedSheet } from './PaymentFailedSheet';
 import { PaymentMethodPicker } from './PaymentMethodPicker';
 import type { Payment } from './usePayment';
@@ -33,31 +32,6 @@ function findRetryMethod({ card, failureReason }: Order, paymentMethods: Payment
     return undefined;
   }
   return paymentMethods.find(({ brand, last4 }) => brand === card?.brand && last4 === card.last4);
-}
-
-function PaymentErrorBanner({
-  error,
-  onOpenOrder,
-}: {
-  error: unknown;
-  onOpenOrder: (orderId: string) => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const { code, details } = toApiError(error);
-  const pendingOrderId = code === 'order_pending' && typeof details.orderId === 'string' ? details.orderId : undefined;
-
-  return (
-    <Banner
-      tone="error"
-      message={getErrorMessage(error)}
-      action={
-        pendingOrderId
-          ? { label: t('shop.checkout.showPendingOrder'), onPress: () => onOpenOrder(pendingOrderId) }
-          : undefined
-      }
-    />
-  );
 }
 
 export function PaymentForm({
@@ -100,7 +74,7 @@ export function PaymentForm({
       footer={
         <>
           {payment.error !== undefined && !hasNewFailure && (
-            <PaymentErrorBanner error={payment.error} onOpenOrder={openOrder} />
+            <PaymentErrorBanner error={payment.error} onOpenOrder={openOrder} onChooseSession={onChangeTickets} />
           )}
           <Note icon="shield-check-outline" text={t('shop.checkout.security')} isCaption />
           <Button

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorToken, radii, spacing } from '@/constants/theme';
+import { formatTimeRange } from '@/helpers/formatting/formatTimeRange';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import type { Session } from '@/services/api/generated';
 import { playHaptic } from '@/services/haptics';
@@ -43,7 +44,7 @@ function SessionSlot({ session, isSelected, isWide, onPress }: SessionSlotProps)
     <PressableScale
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${session.startTime}–${session.endTime}, ${seatText}`}
+      aria-label={`${formatTimeRange(session)}, ${seatText}`}
       disabled={!isAvailable}
       testID={`session-${session.id}`}
       onPress={() => {

@@ -39,7 +39,7 @@ export function ShopFooter({
       <FieldError message={errorMessage} />
       <View style={styles.row}>
         <View accessible style={styles.total}>
-          <Text variant="caption" color="onSurfaceVariant">
+          <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
             {summary}
           </Text>
           <Text variant="title" maxFontSizeMultiplier={1.2}>
@@ -59,7 +59,7 @@ export function ShopFooter({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  total: { flexGrow: 1, flexShrink: 1 },
-  button: { flexGrow: 1, maxWidth: 160 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  total: { flexGrow: 1 },
+  button: { flexGrow: 1 },
 });

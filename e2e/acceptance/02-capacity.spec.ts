@@ -11,7 +11,7 @@ test('an order of 2 child tickets for a session with 1 seat fails with "Session 
 }) => {
   const session = await createTomorrowSession(backend, 1);
   const account = await createAccount();
-  await createChildren(account, { Defne: 8, Kerem: 5 });
+  await createChildren(backend, account, { Defne: 8, Kerem: 5 });
   await app.open(account);
 
   await page.getByRole('button', { name: 'Buy tickets' }).click();
@@ -33,7 +33,7 @@ test('an order fails with "Session full" when the seats run out before the payme
 }) => {
   const session = await createTomorrowSession(backend, 3);
   const account = await createAccount();
-  await createChildren(account, { Defne: 8, Kerem: 5 });
+  await createChildren(backend, account, { Defne: 8, Kerem: 5 });
   await app.open(account);
   await app.navigate('TicketShop');
   await selectSession(page, t, session);

@@ -31,11 +31,12 @@ async function listTickets(account) {
 test('a returning parent buys for the same children in at most 8 taps from Home', async ({
   page,
   app,
+  backend,
   account,
   session,
   t,
 }) => {
-  const children = await createChildren(account, { Defne: 8, Kerem: 5, Ada: 2 });
+  const children = await createChildren(backend, account, { Defne: 8, Kerem: 5, Ada: 2 });
   await saveCard(account);
   await app.open(account);
   await page.evaluate(() => {
@@ -64,7 +65,7 @@ test('a new parent adds a child in the shop and pays in the card form', async ({
   await page.getByRole('button', { name: 'Add my child' }).click();
   await page.getByLabel('Name', { exact: true }).fill('Defne');
   await page.getByLabel('Birth date', { exact: true }).fill(toTypedDate(getBirthDate(8)));
-  await page.getByRole('button', { name: 'Add Defne' }).click();
+  await page.getByRole('button', { name: 'Add child', exact: true }).click();
   await expect(page.getByRole('button', { name: /Defne.*Child ticket/ })).toBeVisible();
   await page.getByRole('button', { name: 'Checkout' }).click();
   await expect(page.getByText('Defne gets 50 Mino at the gate.')).toBeVisible();

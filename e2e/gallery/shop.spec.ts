@@ -1,13 +1,14 @@
 import { saveCard } from '../../dev/accounts';
 import { createOrderBody, getBirthDate } from '../../dev/orders';
 import { toTypedDate } from '../../helpers/dates/typedDate';
+import { addAdult } from '../support/family';
 import { expect, test } from '../support/gallery';
 import { createChildren, createTomorrowSession, openCardForm, selectSession } from '../support/shop';
 
 test('ticket shop', async ({ page, app, backend, createAccount, capture, t }) => {
   const session = await createTomorrowSession(backend, 4);
   const account = await createAccount();
-  await createChildren(account, { Defne: 8, 'Muhammed Mustafa Kerem': 5, Ada: 2 });
+  await createChildren(backend, account, { Defne: 8, 'Muhammed Mustafa Kerem': 5, Ada: 2 });
   await app.open(account);
   await app.navigate('TicketShop');
   await selectSession(page, t, session);
@@ -41,6 +42,15 @@ test('ticket shop', async ({ page, app, backend, createAccount, capture, t }) =>
   await capture('ticket-shop', 'offline');
 });
 
+test('ticket shop for an invited adult', async ({ page, app, createAccount, capture, t }) => {
+  const [parent, adult] = [await createAccount(), await createAccount()];
+  await addAdult(parent, adult);
+  await app.open(adult);
+  await app.navigate('TicketShop');
+  await expect(page.getByText(t('shop.parentsOnly.title'))).toBeVisible();
+  await capture('ticket-shop', 'adult');
+});
+
 test('ticket shop without data', async ({ page, app, createAccount, capture, t }) => {
   await app.open(await createAccount());
   await app.failRequests('/ticket-types');
@@ -58,7 +68,7 @@ test('ticket shop without data', async ({ page, app, createAccount, capture, t }
 test('checkout', async ({ page, app, backend, createAccount, capture, t }) => {
   const session = await createTomorrowSession(backend, 50);
   const account = await createAccount();
-  const holders = (await createChildren(account, { Defne: 8, Kerem: 5 })).map(({ id }) => ({ memberId: id }));
+  const holders = (await createChildren(backend, account, { Defne: 8, Kerem: 5 })).map(({ id }) => ({ memberId: id }));
   await saveCard(account);
   const { data: order } = await account.api.post(
     '/orders',
@@ -84,11 +94,17 @@ test('checkout', async ({ page, app, backend, createAccount, capture, t }) => {
   await expect(page.getByText(t('shop.checkout.cancelled'))).toBeVisible();
   await capture('checkout', 'cancelled');
 
+  const { data: draft } = await account.api.post('/orders', createOrderBody({ sessionId: session.id, holders }));
+  await app.navigate('Checkout', { orderId: draft.id });
+  await expect(page.getByText(t('shop.checkout.cancelled'))).toBeHidden();
   await backend.venue.patch(`/venue/sessions/${session.id}`, { capacity: 1 });
   await payButton.click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture('checkout', 'session-full');
   await page.keyboard.press('Escape');
+  await payButton.click();
+  await expect(page.getByText(t('shop.errors.session_full'))).toBeVisible();
+  await capture('checkout', 'retry-refused');
 
   await backend.venue.patch(`/venue/sessions/${session.id}`, { capacity: 50 });
   backend.processor.scriptPayment({ outcome: 'review' });

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { Account } from '../../dev/accounts';
 import type { Backend } from '../../dev/backend';
-import { getBirthDate } from '../../dev/orders';
 import { addCalendarDays, toVenueDate } from '../../helpers/dates/venueTime';
+import { addChild } from './family';
 
-export function getTomorrow() {
+function getTomorrow() {
   return addCalendarDays(toVenueDate(Date.now()), 1);
 }
 
@@ -13,11 +13,10 @@ export async function createTomorrowSession(backend: Backend, capacity: number) 
   return (await backend.venue.post('/venue/sessions', request)).data;
 }
 
-export async function createChildren(account: Account, agesByName: Record<string, number>) {
+export async function createChildren(backend: Backend, account: Account, agesByName: Record<string, number>) {
   const children = [];
   for (const [index, [name, age]] of Object.entries(agesByName).entries()) {
-    const request = { name, birthDate: getBirthDate(age), avatarId: `child-${(index % 4) + 1}` };
-    children.push((await account.api.post('/members', request)).data);
+    children.push(await addChild(backend, account, { name, age, avatarId: `child-${(index % 4) + 1}` }));
   }
   return children;
 }

@@ -9,6 +9,11 @@ const KURUS_PER_LIRA = 100;
 export type CountProblem = 'childRequired' | 'tooManyAdults' | 'tooManyTickets';
 export type HolderProblem = 'holderMissing' | 'ageMismatch';
 
+/** True for an error code or failure reason that only another session can resolve. */
+export function isSessionRefusal(code: string): boolean {
+  return ['session_full', 'session_cancelled', 'sale_closed'].includes(code);
+}
+
 export function countTickets(tickets: PartyTicket[], kind: TicketKind): number {
   return tickets.filter((ticket) => ticket.ticketType.kind === kind).length;
 }

@@ -5,7 +5,7 @@ import Sheet, {
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode, use, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +22,7 @@ import { Text } from './Text';
 const SLIDE_ANIMATION = { duration: durations.sheet, easing: Easing.out(Easing.cubic) };
 /** Leaves taps and sideways swipes to the controls inside the sheet. */
 const DRAG_THRESHOLDS: [number, number] = [-8, 8];
+const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.24;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 const DismissContext = createContext<(() => void) | undefined>(undefined);
@@ -83,6 +84,7 @@ function OpenBottomSheet({
   children,
 }: BottomSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const sheetRef = useRef<Sheet>(null);
   const { ref: scrollRef, onLayout, onScroll } = useFocusedInputScroll();
   const align = illustration ? 'center' : undefined;
@@ -124,7 +126,7 @@ function OpenBottomSheet({
                 <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
                   {illustration && (
                     <Appear effect="spring" style={styles.illustration}>
-                      <Illustration name={illustration} width={200} />
+                      <Illustration name={illustration} width={height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT} />
                     </Appear>
                   )}
                   {title ? (
