@@ -65,7 +65,7 @@ test('a new parent adds a child in the shop and pays in the card form', async ({
   await page.getByRole('button', { name: 'Add my child' }).click();
   await page.getByLabel('Name', { exact: true }).fill('Defne');
   await page.getByLabel('Birth date', { exact: true }).fill(toTypedDate(getBirthDate(8)));
-  await page.getByRole('button', { name: 'Add child', exact: true }).click();
+  await page.getByRole('button', { name: 'Add to family' }).click();
   await expect(page.getByRole('button', { name: /Defne.*Child ticket/ })).toBeVisible();
   await page.getByRole('button', { name: 'Checkout' }).click();
   await expect(page.getByText('Defne gets 50 Mino at the gate.')).toBeVisible();

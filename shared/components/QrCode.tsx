@@ -9,6 +9,9 @@ const QUIET_ZONE_MODULE_COUNT = 4;
 const MIN_MODULE_COUNT = 21;
 const QUIET_ZONE_RATIO = QUIET_ZONE_MODULE_COUNT / (MIN_MODULE_COUNT + 2 * QUIET_ZONE_MODULE_COUNT);
 
+/** The library insets each module by default, which draws hairlines between them. */
+const SEAMLESS_RENDERER = { ...plainRenderer, options: { padding: 0 } };
+
 interface QrCodeProps {
   value: string;
   /** The side length, including the quiet zone. */
@@ -30,7 +33,7 @@ export const QrCode = memo(function QrCode({ value, size, label, testID }: QrCod
       testID={testID}
       style={{ width: size, height: size, padding, borderRadius: padding / 4, backgroundColor: colors.white }}
     >
-      <QrCodeSvg value={value} frameSize={size - 2 * padding} renderer={plainRenderer} dotColor={colors.black} />
+      <QrCodeSvg value={value} frameSize={size - 2 * padding} renderer={SEAMLESS_RENDERER} dotColor={colors.black} />
     </View>
   );
 });
