@@ -1,4 +1,5 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 
 import { URL_SCHEME } from '@/constants/links';
 
@@ -12,13 +13,23 @@ export interface PaymentBrowser {
 
 const RETURN_URL = `${URL_SCHEME}://payment-result`;
 
+/** iOS reports the result while the browser is still sliding away, and refuses to present a sheet until it has gone. */
+const IOS_DISMISSAL_DURATION_MS = 500;
+
+async function showPaymentForm(paymentUrl: string): Promise<void> {
+  await openAuthSessionAsync(paymentUrl, RETURN_URL, { preferEphemeralSession: true });
+  if (Platform.OS === 'ios') {
+    await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+  }
+}
+
 export function createDevicePaymentBrowser(): PaymentBrowser {
-  let openSession: Promise<unknown> | null = null;
+  let openSession: Promise<void> | null = null;
 
   return {
     async open(paymentUrl) {
       // A second concurrent `openAuthSessionAsync` call throws on Android.
-      openSession ??= openAuthSessionAsync(paymentUrl, RETURN_URL, { preferEphemeralSession: true });
+      openSession ??= showPaymentForm(paymentUrl);
       try {
         await openSession;
       } finally {
