@@ -6,21 +6,7 @@ import { useGetPaymentCode } from '@/hooks/apis/purchases/useGetPaymentCode';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Note } from '@/shared/components/Note';
 
-import { useAddCardAction } from './useAddCardAction';
-
-function ParentNotice(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      illustration="payment-success"
-      title={t('payments.noCard.parentTitle')}
-      message={t('payments.noCard.parentBody')}
-      action={useAddCardAction()}
-    >
-      <Note isCaption icon="lock-outline" text={t('payments.cards.verificationNote')} />
-    </EmptyState>
-  );
-}
+import { AddCardPrompt } from './AddCardPrompt';
 
 function AdultNotice(): ReactElement {
   const { t } = useTranslation();
@@ -35,5 +21,12 @@ function AdultNotice(): ReactElement {
 }
 
 export function MissingCardNotice(): ReactElement {
-  return useCurrentMember().isParent ? <ParentNotice /> : <AdultNotice />;
+  const { t } = useTranslation();
+  const { isParent } = useCurrentMember();
+
+  return isParent ? (
+    <AddCardPrompt title={t('payments.noCard.parentTitle')} message={t('payments.noCard.parentBody')} />
+  ) : (
+    <AdultNotice />
+  );
 }

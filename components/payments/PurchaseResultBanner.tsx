@@ -10,7 +10,7 @@ import { Banner } from '@/shared/components/Banner';
 /** Follows a purchase from the scan to its result. */
 export function PurchaseResultBanner({ purchase }: { purchase: Purchase }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatTime } = useFormatters();
   const { id, status, declineReason, merchantPoint } = purchase;
   const amount = formatMoney(purchase.amountTRY);
   const title = status === 'declined' ? undefined : t(`payments.result.${status}`, { amount });
@@ -38,7 +38,7 @@ export function PurchaseResultBanner({ purchase }: { purchase: Purchase }): Reac
       tone={status === 'captured' ? 'success' : 'primary'}
       icon={status === 'authorized' ? 'timer-sand' : undefined}
       title={title}
-      message={merchantPoint}
+      message={`${merchantPoint} · ${formatTime(purchase.at)}`}
     />
   );
 }

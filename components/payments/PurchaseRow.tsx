@@ -56,10 +56,11 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  label: { flexShrink: 1 },
+  // The value moves under the label only when it would leave the label less than this width.
+  label: { flexGrow: 1, flexBasis: 110 },
   struck: { textDecorationLine: 'line-through' },
 });

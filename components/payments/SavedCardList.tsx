@@ -11,6 +11,7 @@ import type { PaymentMethod } from '@/services/api/generated';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListCard } from '@/shared/components/ListCard';
+import { ListRow } from '@/shared/components/ListRow';
 import { RadioRow } from '@/shared/components/SelectionRows';
 import { showToast } from '@/shared/components/Toast';
 
@@ -29,18 +30,23 @@ function RemoveCardSheet({ card, isOnlyCard, onClose }: RemoveCardSheetProps): R
     <ConfirmSheet
       isOpen
       isDanger
-      title={t('payments.cards.removeQuestion', { card: formatCard(card) })}
+      title={t('payments.cards.removeQuestion')}
       message={t(isOnlyCard ? 'payments.cards.removeOnlyCardBody' : 'payments.cards.removeBody')}
       confirmLabel={t('payments.cards.removeConfirm')}
       errorMessage={error ? getErrorMessage(error) : undefined}
       isBusy={isPending}
       onConfirm={() => deleteCard(card.id, { onSuccess: onClose })}
       onClose={onClose}
-    />
+    >
+      <ListCard tone="neutral">
+        <ListRow icon="credit-card-outline" tone="transport" title={formatCard(card)} />
+      </ListCard>
+    </ConfirmSheet>
   );
 }
 
-export function SavedCardList({ cards }: { cards: PaymentMethod[] }): ReactElement {
+/** An adult can have cards from before they joined the family. They can remove those, but never pay with them. */
+export function SavedCardList({ cards, isParent }: { cards: PaymentMethod[]; isParent: boolean }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
@@ -60,15 +66,19 @@ export function SavedCardList({ cards }: { cards: PaymentMethod[] }): ReactEleme
         {sortedCards.map((card) => (
           <View key={card.id} style={styles.row}>
             <View style={styles.card}>
-              <RadioRow
-                icon="credit-card-outline"
-                tone="transport"
-                title={formatCard(card)}
-                subtitle={card.id === defaultCardId ? t('payments.cards.default') : undefined}
-                isSelected={card.id === defaultCardId}
-                isDisabled={!isOnline}
-                onPress={() => selectCard(card.id)}
-              />
+              {isParent ? (
+                <RadioRow
+                  icon="credit-card-outline"
+                  tone="transport"
+                  title={formatCard(card)}
+                  subtitle={card.id === defaultCardId ? t('payments.cards.default') : undefined}
+                  isSelected={card.id === defaultCardId}
+                  isDisabled={!isOnline}
+                  onPress={() => selectCard(card.id)}
+                />
+              ) : (
+                <ListRow icon="credit-card-outline" tone="transport" title={formatCard(card)} />
+              )}
             </View>
             <IconButton
               variant="plain"
