@@ -19,7 +19,8 @@ export function AdultsSection({ members, isParent }: AdultsSectionProps): ReactE
   const { t } = useTranslation();
   const navigation = useNavigation();
   const inviteAction = {
-    label: t('family.inviteAdult'),
+    label: t('family.inviteAdultShort'),
+    'aria-label': t('family.inviteAdult'),
     icon: 'plus',
     isDisabled: !useIsOnline(),
     onPress: () => navigation.navigate('InviteAdult'),

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing, type Tone } from '@/constants/theme';
 import { getAgeOnDate } from '@/helpers/dates/age';
@@ -14,6 +14,9 @@ import { Avatar } from '@/shared/components/Avatar';
 import { Card } from '@/shared/components/Card';
 import { MinoAmount } from '@/shared/components/Mino';
 import { Text } from '@/shared/components/Text';
+
+/** With large text on a narrow screen, this leaves one card in a row. */
+const MIN_CARD_WIDTH = 125;
 
 /** The tone nearest to each portrait's background. */
 const AVATAR_TONES: Record<ChildAvatarId, Tone> = {
@@ -32,6 +35,8 @@ interface ChildCardProps {
 export function ChildCard({ child, balance }: ChildCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale, width } = useWindowDimensions();
+  const minWidth = Math.min(MIN_CARD_WIDTH * fontScale, width / 2);
   const { colors, tones } = useAppTheme();
   const age = getAgeOnDate(child.birthDate, toVenueDate(useNow()));
   const wristband = child.wristbandCode
@@ -39,7 +44,11 @@ export function ChildCard({ child, balance }: ChildCardProps): ReactElement {
     : t('family.noWristband');
 
   return (
-    <Card padding={0} onPress={() => navigation.navigate('ChildWallet', { memberId: child.id })} style={styles.card}>
+    <Card
+      padding={0}
+      onPress={() => navigation.navigate('ChildWallet', { memberId: child.id })}
+      style={[styles.card, { minWidth }]}
+    >
       <View style={[styles.band, { backgroundColor: tones[AVATAR_TONES[child.avatarId]].background }]} />
       <View style={styles.profile}>
         <Avatar avatarId={child.avatarId} size={92} ringColor="surface" />

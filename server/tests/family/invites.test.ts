@@ -42,13 +42,13 @@ describe('creating an invite', () => {
     expect(response.body.details.fields).toMatchObject([{ path: 'spendLimitDaily' }]);
   });
 
-  it("refuses another family's child", async () => {
+  it("answers 404 for another family's child", async () => {
     const owner = await createOwner(server);
     const { children } = await createFamily(server);
 
     const response = await owner.post('/invites', { ...ADULT_INVITE, canViewChildIds: [children[0].id] });
 
-    expect(response.body.details.fields).toMatchObject([{ path: 'canViewChildIds' }]);
+    expect(response.status).toBe(404);
   });
 
   it('returns the same code for a repeated Idempotency-Key', async () => {

@@ -1,4 +1,4 @@
-import { createValidationError } from '../../common/ApiError.js';
+import { ApiError, createValidationError } from '../../common/ApiError.js';
 import { convertToKurus } from '../../common/money.js';
 import type { Transaction } from '../../db/database.js';
 import type { Membership } from './access.js';
@@ -22,9 +22,7 @@ export async function resolvePermissions(
 
   const children = await listVisibleChildren(transaction, { membership: parent });
   const unknownId = canViewChildIds.find((childId) => !children.some((child) => child.id === childId));
-  if (unknownId) {
-    throw createValidationError([{ path: 'canViewChildIds', message: `No child of the family has id=${unknownId}` }]);
-  }
+  if (unknownId) throw new ApiError('not_found', { memberId: unknownId });
 
   return {
     role,

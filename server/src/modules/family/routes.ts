@@ -96,7 +96,7 @@ export const familyRoutes = [
     body: createInviteSchema,
     idempotencyKey: 'optional',
     response: { status: 201, schema: inviteSchema },
-    errorCodes: ['adult_limit_reached', 'invite_not_found', 'rate_limited'],
+    errorCodes: ['not_found', 'adult_limit_reached', 'invite_not_found', 'rate_limited'],
     handle: ({ dependencies, caller, body, idempotency }) => createInvite(dependencies, caller, body, idempotency),
   }),
   defineRoute({
