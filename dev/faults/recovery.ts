@@ -16,12 +16,13 @@ const SKIP_ONE_HOUR_SQL = `
 const RUN_SCHEDULED_JOBS_SQL = `
   SELECT graphile_worker.add_job(identifier) FROM graphile_worker._private_known_crontabs`;
 
+/** A scheduled job that failed has no attempt left and stays in the queue; its next run does the work. */
 const COUNT_UNFINISHED_WORK_SQL = `
   SELECT (SELECT count(*) FROM orders WHERE status = 'pending')::int AS pending_orders,
     (SELECT count(*) FROM purchases WHERE status = 'authorized')::int AS authorized_purchases,
     (SELECT count(*) FROM charges WHERE next_lookup_at IS NOT NULL OR status = 'needs_review')::int AS open_charges,
     (SELECT count(*) FROM refunds WHERE status <> 'succeeded')::int AS open_refunds,
-    (SELECT count(*) FROM graphile_worker.jobs)::int AS queued_jobs`;
+    (SELECT count(*) FROM graphile_worker.jobs WHERE attempts < max_attempts)::int AS queued_jobs`;
 
 async function countUnfinishedWork(databaseUrl: string): Promise<Record<string, number>> {
   const [counts = {}] = await runSql<Record<string, number>>(databaseUrl, COUNT_UNFINISHED_WORK_SQL);
@@ -37,7 +38,7 @@ export async function recover({ databaseUrl, processor }: Backend): Promise<Reco
   await waitUntil('no job is ready to run', async () => {
     const readyJobs = await runSql(
       databaseUrl,
-      'SELECT FROM graphile_worker.jobs WHERE locked_at IS NULL AND run_at <= now()',
+      'SELECT FROM graphile_worker.jobs WHERE locked_at IS NULL AND run_at <= now() AND attempts < max_attempts',
     );
     return readyJobs.length === 0;
   });

@@ -1,4 +1,5 @@
 import type { ServerModule } from '../ServerModule.js';
 import { purgeRequestRecordsJob } from './purgeRequestRecordsJob.js';
+import { unlockStaleJobsJob } from './unlockStaleJobsJob.js';
 
-export const maintenanceModule: ServerModule = { routes: [], jobs: [purgeRequestRecordsJob] };
+export const maintenanceModule: ServerModule = { routes: [], jobs: [purgeRequestRecordsJob, unlockStaleJobsJob] };
