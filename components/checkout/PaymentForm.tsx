@@ -73,10 +73,11 @@ export function PaymentForm({
       header={<AppBar title={t('shop.checkout.title')} />}
       footer={
         <>
-          {payment.error !== undefined && !hasNewFailure && (
+          {payment.error !== undefined && !hasNewFailure ? (
             <PaymentErrorBanner error={payment.error} onOpenOrder={openOrder} onChooseSession={onChangeTickets} />
+          ) : (
+            <Note icon="shield-check-outline" text={t('shop.checkout.security')} isCaption />
           )}
-          <Note icon="shield-check-outline" text={t('shop.checkout.security')} isCaption />
           <Button
             label={t('shop.checkout.pay', { amount: formatMoney(order.totalTRY) })}
             icon="lock-outline"
