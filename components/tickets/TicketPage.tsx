@@ -114,7 +114,7 @@ export const TicketPage = memo(function TicketPage({ ticket, width, height, isAc
 
   return (
     <ThemeProvider theme={lightTheme}>
-      <View aria-hidden={!isActive} style={[styles.page, { width, height }, !isActive && styles.inactivePage]}>
+      <View aria-hidden={!isActive} style={[styles.page, { width, height }]}>
         <Holder ticket={ticket} isCompact={isCompact} />
         <Perforation />
         <ScrollView
@@ -133,7 +133,6 @@ export const TicketPage = memo(function TicketPage({ ticket, width, height, isAc
 
 const styles = StyleSheet.create({
   page: { borderRadius: radii.sheet, overflow: 'hidden' },
-  inactivePage: { opacity: 0.7 },
   holder: {
     flexDirection: 'row',
     alignItems: 'center',

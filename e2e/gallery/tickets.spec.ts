@@ -130,7 +130,7 @@ test('a new account', async ({ page, app, createAccount, capture, t }) => {
 
 test('a large family with a visit ahead', async ({ page, app, backend, createAccount, capture, t }) => {
   const account = await createAccount({ displayName: 'Şehrazat-Nurcihan Büyükkaragözoğlu' });
-  const children = await createChildren(account, {
+  const children = await createChildren(backend, account, {
     'Muhammed Alparslan Büyükkaragözoğlu': 12,
     Zeynep: 10,
     Gökçenur: 9,
@@ -161,4 +161,19 @@ test('a large family with a visit ahead', async ({ page, app, backend, createAcc
   await capture('home', 'adult');
   await app.navigate('Tickets');
   await capture('tickets', 'adult');
+});
+
+test('a restart after a screen fails to render', async ({ page, app, backend, createAccount, capture, t }) => {
+  await app.open(await createAccount());
+  await expect(page.getByRole('heading', { name: /, Elif$/ })).toBeVisible();
+  await page.route(`${backend.apiUrl}/me`, async (route) => route.fulfill({ response: await route.fetch(), json: {} }));
+  await app.setIsActive(false);
+  await app.setIsActive(true);
+  await expect(page.getByText(t('common.crash.title'))).toBeVisible();
+  await capture('app', 'render-error');
+
+  await app.restoreRequests();
+  await page.getByRole('button', { name: t('common.crash.restart') }).click();
+
+  await expect(page.getByRole('heading', { name: /, Elif$/ })).toBeVisible();
 });
