@@ -1,13 +1,12 @@
 import type { AxiosInstance } from 'axios';
-import express from 'express';
 import { createApiClient } from './apiClient';
 import { createTemporaryDatabase, dropDatabase } from './databases';
 import { DEV_SECRETS } from './environment';
 import { createControlRouter } from './fakes/controlRouter';
-import { startMailbox, type Mailbox } from './fakes/mailbox';
-import { createFakeProcessor } from './fakes/processor/createFakeProcessor';
+import type { Mailbox } from './fakes/mailbox';
 import type { ProcessorControl } from './fakes/processor/ProcessorControl';
-import { findFreePort, LOOPBACK_HOST, startListening } from './httpServers';
+import { startFakes } from './fakes/startFakes';
+import { findFreePort, getListenHost, LOOPBACK_HOST } from './httpServers';
 import { seedVenue } from './seedVenue';
 import {
   runServerCli,
@@ -47,28 +46,16 @@ export interface Backend {
 
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const { databaseUrl, ports, publicHost = LOOPBACK_HOST } = options;
-  const listenHost = publicHost === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0';
-
-  const mailbox = await startMailbox(ports.smtp);
-  const fakesApp = express();
-  const fakesServer = await startListening(fakesApp, ports.fakes, listenHost);
-  const fakesUrl = `http://${LOOPBACK_HOST}:${fakesServer.port}`;
-  const processor = createFakeProcessor({
-    apiKey: DEV_SECRETS.PROCESSOR_API_KEY,
-    webhookSecret: DEV_SECRETS.PROCESSOR_WEBHOOK_SECRET,
-    publicUrl: `http://${publicHost}:${fakesServer.port}`,
-  });
-  fakesApp.use(processor.router);
+  const fakes = await startFakes(ports, publicHost);
 
   const serverEnvironment = {
-    ...DEV_SECRETS,
+    ...fakes.serverEnvironment,
+    HASH_SECRET: DEV_SECRETS.HASH_SECRET,
     DATABASE_URL: databaseUrl,
-    HOST: listenHost,
+    HOST: getListenHost(publicHost),
     PORT: String(ports.api),
     PUBLIC_URL: `http://${publicHost}:${ports.api}`,
-    SMTP_URL: `smtp://${LOOPBACK_HOST}:${mailbox.port}`,
     MAIL_FROM: 'Minikent <tickets@minikent.example>',
-    PROCESSOR_URL: `${fakesUrl}/processor`,
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     ...options.environment,
   };
@@ -84,23 +71,22 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const { apiKey } = JSON.parse(keyOutput) as { apiKey: string };
   const venue = createApiClient(server.url, apiKey);
   const openSessionId = await seedVenue(venue, databaseUrl);
-  fakesApp.use(createControlRouter(server.url, apiKey, mailbox));
+  fakes.app.use(createControlRouter(server.url, apiKey));
 
   const backend: Backend = {
     databaseUrl,
     apiUrl: server.url,
-    fakesUrl,
+    fakesUrl: fakes.url,
     venueApiKey: apiKey,
     venue,
     openSessionId,
-    mailbox,
-    processor: processor.control,
+    mailbox: fakes.mailbox,
+    processor: fakes.processor,
     server,
     serverEnvironment,
     async stop() {
-      processor.control.close();
       await backend.server.stop();
-      await Promise.all([fakesServer.stop(), mailbox.stop()]);
+      await fakes.stop();
     },
   };
   return backend;

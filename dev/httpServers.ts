@@ -11,6 +11,11 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+/** Listens beyond loopback only when other devices must connect. */
+export function getListenHost(publicHost: string): string {
+  return publicHost === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0';
+}
+
 /** Port 0 selects a free port. */
 export async function startListening(
   listener: RequestListener,
