@@ -8,6 +8,8 @@ export const PROCESSOR_TIMEOUT_MS = 1000;
 export interface Cluster {
   backend: Backend;
   urls: string[];
+  /** Throws when an instance has ended without being killed. */
+  assertAlive(): Promise<void>;
   /** Sends SIGKILL to the instance, and resolves when its replacement answers. */
   killAndRestart(instanceIndex: number): Promise<void>;
   stop(): Promise<void>;
@@ -26,10 +28,22 @@ export async function startCluster(logOutput: number): Promise<Cluster> {
   };
   let secondServer: ServerProcess = await startServerProcess(secondEnvironment, { logOutput });
 
+  const urls = [backend.server.url, secondServer.url];
+
+  async function assertAlive(): Promise<void> {
+    for (const url of urls) {
+      await fetch(`${url}/health`).catch((error: unknown) => {
+        throw new Error(`The instance at url=${url} has crashed`, { cause: error });
+      });
+    }
+  }
+
   return {
     backend,
-    urls: [backend.server.url, secondServer.url],
+    urls,
+    assertAlive,
     async killAndRestart(instanceIndex) {
+      await assertAlive();
       if (instanceIndex === 0) {
         await backend.server.stop('SIGKILL');
         backend.server = await startServerProcess(backend.serverEnvironment, { logOutput });

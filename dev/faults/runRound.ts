@@ -39,14 +39,11 @@ async function prepareSessions({ backend: { venue, openSessionId } }: Cluster): 
 
 async function checkRound(cluster: Cluster, acknowledgedIds: Set<string>): Promise<void> {
   const { backend } = cluster;
+  await cluster.assertAlive();
   await runServerCli(backend.databaseUrl, ['check-invariants']);
 
   const problems = [...(await findProcessorMismatches(backend)), ...(await findLostWrites(backend, acknowledgedIds))];
   if (acknowledgedIds.size === 0) problems.push('The load completed no write');
-  for (const url of cluster.urls) {
-    const response = await fetch(`${url}/health`).catch(() => null);
-    if (!response?.ok) problems.push(`The instance at url=${url} is not healthy`);
-  }
   if (problems.length > 0) throw new Error(problems.join('\n'));
 }
 

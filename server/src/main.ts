@@ -8,7 +8,7 @@ import { startJobRunner } from './jobs/jobRunner.js';
 async function runServer(): Promise<void> {
   const dependencies = createDependencies(readConfiguration(process.env));
   await migrateDatabase(dependencies.database);
-  const jobRunner = await startJobRunner(dependencies);
+  const jobRunner = startJobRunner(dependencies);
   const httpServer = await startHttpServer(dependencies);
   dependencies.logger.info({ port: httpServer.port }, 'Server started');
 
