@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AddToPlanButton } from '@/components/plan/AddToPlanButton';
 import { spacing } from '@/constants/theme';
 import { getLocationReference, type MapLocation } from '@/helpers/map/locations';
+import { useCurrentMember } from '@/hooks/apis/members/useCurrentMember';
 import { useFormatters } from '@/hooks/useFormatters';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -53,6 +55,8 @@ function LocationSummary({ location }: { location: MapLocation }): ReactElement 
 export function LocationCard({ location }: { location: MapLocation }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isParent } = useCurrentMember();
+  const isNarrow = useIsNarrowScreen();
   const { activity } = location;
 
   return (
@@ -68,6 +72,11 @@ export function LocationCard({ location }: { location: MapLocation }): ReactElem
         </View>
       )}
       <View style={styles.actions}>
+        {activity && isParent && (
+          <View style={!isNarrow && styles.fill}>
+            <AddToPlanButton activity={activity} hasLabel={!isNarrow} />
+          </View>
+        )}
         <View style={styles.fill}>
           <Button
             isCompact

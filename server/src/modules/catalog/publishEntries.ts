@@ -55,7 +55,7 @@ export function publishEvent(
       link: `events/${id}`,
       deduplicationKey: `event:${id}`,
     });
-    await publishUpdate(transaction, { type: 'everyone' }, ['catalog']);
+    await publishUpdate(transaction, { type: 'everyone' }, ['catalog', 'plan']);
     return serializeEvent(getFirstRow(rows));
   });
 }
