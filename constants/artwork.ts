@@ -10,6 +10,7 @@ export const illustrations = {
   'skyline-strip': { source: require('@/assets/art/skyline-strip.webp'), aspectRatio: 780 / 200 },
   'promotion-parade': { source: require('@/assets/art/promotion-parade.webp'), aspectRatio: 360 / 260 },
   'event-thumbnail': { source: require('@/assets/art/event-thumbnail.webp'), aspectRatio: 1 },
+  'add-card': { source: require('@/assets/art/add-card.webp'), aspectRatio: 4 / 3 },
   'email-code': { source: require('@/assets/art/email-code.webp'), aspectRatio: 4 / 3 },
   'empty-children': { source: require('@/assets/art/empty-children.webp'), aspectRatio: 4 / 3 },
   'empty-inbox': { source: require('@/assets/art/empty-inbox.webp'), aspectRatio: 4 / 3 },
