@@ -38,7 +38,7 @@ export interface ConsentValues {
   termsAccepted: boolean;
 }
 
-type SignUpStep = { name: 'account' } | { name: 'consent' } | { name: 'code'; sentCode: SentEmailCode };
+type SignUpStep = { name: 'account' | 'consent' } | { name: 'code'; sentCode: SentEmailCode };
 
 interface SignUpFlow {
   step: SignUpStep;

@@ -34,12 +34,14 @@ export function ContactSection(): ReactElement | null {
       <ListCard>
         <ListRow
           icon="phone-outline"
-          title={formatPhone(contact.phone)}
+          title={t('profile.contact.call')}
+          subtitle={formatPhone(contact.phone)}
           onPress={() => openOrCopy(`tel:${contact.phone.replace(/[^+\d]/g, '')}`, contact.phone)}
         />
         <ListRow
           icon="email-outline"
-          title={contact.email}
+          title={t('profile.contact.write')}
+          subtitle={contact.email}
           onPress={() => openOrCopy(`mailto:${contact.email}`, contact.email)}
         />
         <ListRow

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
 import { spacing } from '@/constants/theme';
 import { formatPhone } from '@/helpers/profile/formatPhone';
 import type { User } from '@/services/api/generated';
@@ -11,37 +12,48 @@ import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
 
+function ContactDetails({ user }: { user: User }): ReactElement {
+  return (
+    <View accessible>
+      <Text variant="small" color="onSurfaceVariant" numberOfLines={1} ellipsizeMode="middle">
+        {user.email}
+      </Text>
+      {user.phone ? (
+        <Text variant="small" color="onSurfaceVariant">
+          {formatPhone(user.phone)}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
 export function ProfileCard({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Card padding={spacing.md} style={styles.card}>
-      <Avatar avatarId={user.avatarId} size={60} />
-      <View accessible style={styles.details}>
-        <Text variant="heading" numberOfLines={2}>
-          {user.displayName}
-        </Text>
-        <Text variant="small" color="onSurfaceVariant" numberOfLines={1} ellipsizeMode="middle">
-          {user.email}
-        </Text>
-        {user.phone ? (
-          <Text variant="small" color="onSurfaceVariant">
-            {formatPhone(user.phone)}
-          </Text>
-        ) : null}
+      <View style={styles.row}>
+        <Avatar avatarId={user.avatarId} size={isNarrow ? 44 : 60} />
+        <View style={styles.details}>
+          <Text variant={isNarrow ? 'bodyStrong' : 'heading'}>{user.displayName}</Text>
+          {!isNarrow && <ContactDetails user={user} />}
+        </View>
+        <IconButton
+          variant="tonal"
+          icon="pencil-outline"
+          label={t('profile.edit.title')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
       </View>
-      <IconButton
-        variant="tonal"
-        icon="pencil-outline"
-        label={t('profile.edit.title')}
-        onPress={() => navigation.navigate('EditProfile')}
-      />
+      {isNarrow && <ContactDetails user={user} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1 },
 });

@@ -13,9 +13,9 @@ function postLogin(body, forwardedFor = '192.0.2.1', client = server.anonymous) 
   return client.post('/auth/login', body, { 'X-Forwarded-For': forwardedFor });
 }
 
-async function createAccountAtFailureLimit() {
+async function createAccountAtFailureLimit(ipAddress?) {
   const { email } = await signUpUser(server);
-  await Promise.all(Array.from({ length: 10 }, () => postLogin({ email, password: 'wrong password' })));
+  await Promise.all(Array.from({ length: 10 }, () => postLogin({ email, password: 'wrong password' }, ipAddress)));
   return { email, password: PASSWORD };
 }
 
@@ -76,6 +76,16 @@ describe('login by password', () => {
     const login = await createAccountAtFailureLimit();
 
     expect((await postLogin(login, '192.0.2.99, 192.0.2.1')).body.code).toBe('rate_limited');
+  });
+
+  it.each([
+    ['2001:db8::1', '2001:db8:0:0:a:b:c:d', 429],
+    ['2001:db8::1', '2001:db8:0:1::1', 200],
+    ['::ffff:192.0.2.1', '::ffff:192.0.2.2', 200],
+  ])('after failures from %s, answers a login from %s with %i', async (failingAddress, address, expectedStatus) => {
+    const login = await createAccountAtFailureLimit(failingAddress);
+
+    expect((await postLogin(login, address)).status).toBe(expectedStatus);
   });
 
   it('does not count successful logins', async () => {
