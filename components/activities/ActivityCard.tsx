@@ -18,12 +18,11 @@ const NARROW_PORTRAIT_SIZE = 52;
 
 interface ActivityCardProps {
   activity: Activity;
-  /** Undefined once the day's last start has passed. */
-  nextStartTime: string | undefined;
+  nextStartLabel: string;
   action?: ReactNode;
 }
 
-export function ActivityCard({ activity, nextStartTime, action }: ActivityCardProps): ReactElement {
+export function ActivityCard({ activity, nextStartLabel, action }: ActivityCardProps): ReactElement {
   const { t } = useTranslation();
   const { localize } = useFormatters();
   const navigation = useNavigation();
@@ -43,7 +42,7 @@ export function ActivityCard({ activity, nextStartTime, action }: ActivityCardPr
       <View style={styles.details}>
         {currencyDelta !== 0 && <MinoTag amount={currencyDelta} isSigned />}
         <Text variant="caption" color="onSurfaceVariant">
-          {nextStartTime ? t('activities.nextStart', { time: nextStartTime }) : t('activities.noMoreStarts')}
+          {nextStartLabel}
         </Text>
       </View>
     </CatalogCard>

@@ -26,9 +26,10 @@ const FIRST_SCREEN_CARD_COUNT = 5;
 
 export function JobList(): ReactElement {
   const { t } = useTranslation();
-  const { localize } = useFormatters();
+  const { localize, formatDay } = useFormatters();
   const query = useGetActivities();
-  const plan = useDayPlan(usePlanDate().upcomingDate);
+  const { upcomingDate: date, today } = usePlanDate();
+  const plan = useDayPlan(date);
   const { isPlanned, toggleActivity, reminderOffer } = useAddToPlan(plan);
   const [filters, setFilters] = useState(EMPTY_ACTIVITY_FILTERS);
 
@@ -37,11 +38,19 @@ export function JobList(): ReactElement {
   const isFiltered = matches.length < activities.length;
   useAnnouncement(isFiltered ? t('activities.search.resultCount', { count: matches.length }) : undefined);
 
+  function getNextStartLabel(activity: Activity): string {
+    const time = suggestStartTime(activity, { ...plan, memberIds: [] });
+    if (time === undefined) {
+      return t('activities.noMoreStarts');
+    }
+    return date === today ? t('activities.nextStart', { time }) : `${formatDay(date)}, ${time}`;
+  }
+
   function renderActivity({ item: activity }: { item: Activity }): ReactElement {
     return (
       <ActivityCard
         activity={activity}
-        nextStartTime={suggestStartTime(activity, { ...plan, memberIds: [] })}
+        nextStartLabel={getNextStartLabel(activity)}
         action={
           plan.isParent && (
             <PlanToggle

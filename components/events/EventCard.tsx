@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CatalogCard } from '@/components/activities/CatalogCard';
 import { LocationPortrait } from '@/components/plan/LocationPortrait';
 import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
+import { formatTimeRange } from '@/helpers/formatting/formatTimeRange';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { VenueEvent } from '@/services/api/generated';
 import { ZoneScene } from '@/shared/components/Illustration';
@@ -34,7 +35,7 @@ export function EventCard({ event, hasCover, action }: EventCardProps): ReactEle
           <LocationPortrait {...event} refType="event" size={isNarrow ? NARROW_PORTRAIT_SIZE : PORTRAIT_SIZE} />
         )
       }
-      caption={`${event.start}–${event.end}`}
+      caption={formatTimeRange({ startTime: event.start, endTime: event.end })}
       title={localize(event.title)}
       subtitle={`${localize(event.locationName)} · ${t('activities.floor', { floor: event.floor })}`}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}

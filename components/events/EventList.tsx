@@ -14,6 +14,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { ScreenList } from '@/shared/components/ListScreen';
 import { OfflineBanner } from '@/shared/components/OfflineBanner';
 import { QueryFallback } from '@/shared/components/QueryContent';
+import { SectionHeader } from '@/shared/components/SectionHeader';
 import { SkeletonCards } from '@/shared/components/Skeleton';
 import { Tag } from '@/shared/components/Tag';
 
@@ -22,7 +23,7 @@ import { EventCard } from './EventCard';
 
 export function EventList({ onBrowseJobs }: { onBrowseJobs: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { localize } = useFormatters();
+  const { localize, formatDate } = useFormatters();
   const isNarrow = useIsNarrowLayout();
   const { upcomingDate, today } = usePlanDate();
   // Browsing other days leaves the plan's date as it is, until an event is added.
@@ -45,7 +46,7 @@ export function EventList({ onBrowseJobs }: { onBrowseJobs: () => void }): React
         <PlanToggle
           name={localize(event.title)}
           isPlanned={isPlanned('event', event.id)}
-          hasLabel={isFirst && !isNarrow}
+          variant={isFirst && !isNarrow ? 'filled' : 'round'}
           onPress={() => toggleEvent(event)}
         />
       )
@@ -70,6 +71,7 @@ export function EventList({ onBrowseJobs }: { onBrowseJobs: () => void }): React
               onSelectDate={(day) => setSelection({ date: day, anchorDate })}
               onSelectAnchorDate={(day) => setSelection({ date: day, anchorDate: day })}
             />
+            {formatDate(date, 'month') !== formatDate(today, 'month') && <SectionHeader title={formatDate(date)} />}
             {query.data && (
               <OfflineBanner query={query} message={plan.isParent ? t('plan.needsConnection') : undefined} />
             )}

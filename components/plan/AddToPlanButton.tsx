@@ -28,7 +28,7 @@ export function AddToPlanButton({ activity, hasLabel }: AddToPlanButtonProps): R
       <PlanToggle
         name={localize(activity.name)}
         isPlanned={isPlanned('activity', activity.id)}
-        hasLabel={hasLabel}
+        variant={hasLabel ? 'tonal' : 'round'}
         onPress={() => toggleActivity(activity)}
       />
       <ReminderOfferSheet {...reminderOffer} />

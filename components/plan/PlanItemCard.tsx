@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
+import { formatTimeRange } from '@/helpers/formatting/formatTimeRange';
 import type { PlanChild, PlanWarning } from '@/helpers/plan/warnings';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -43,7 +44,7 @@ export function PlanItemCard({ item, attendees, warnings, onPress, dragHandle }:
     <Card padding={0} testID="plan-item" style={hasConflict && [styles.conflict, { borderColor: colors.tertiary }]}>
       <View style={styles.row}>
         <PressableScale
-          aria-label={[title, `${item.startTime}–${item.endTime}`, attendeeNames, ...warningTexts].join(', ')}
+          aria-label={[title, formatTimeRange(item), attendeeNames, ...warningTexts].join(', ')}
           onPress={() => onPress()}
           style={[styles.summary, !dragHandle && styles.summaryWithoutHandle]}
         >

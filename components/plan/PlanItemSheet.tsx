@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { formatTimeRange } from '@/helpers/formatting/formatTimeRange';
 import { findWarnings } from '@/helpers/plan/warnings';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PlanItem } from '@/services/api/generated';
@@ -63,7 +64,7 @@ export function PlanItemSheet({ itemId, readOnlyReason, ...props }: PlanItemShee
             {localize(item.title)}
           </Text>
           <Text variant="small" color="onSurfaceVariant">
-            {`${item.startTime}–${item.endTime} · ${t('activities.floor', { floor: item.floor })}`}
+            {`${formatTimeRange(item)} · ${t('activities.floor', { floor: item.floor })}`}
           </Text>
         </View>
         {item.isAvailable && (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { formatTimeRange } from '@/helpers/formatting/formatTimeRange';
 import type { ProposedVisit } from '@/helpers/plan/generatePlan';
 import { createActivityItem, getAssignedMemberIds } from '@/helpers/plan/planItems';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -145,7 +146,7 @@ export function PlanMyDay({ date }: { date: string }): ReactElement {
         {sessions.map(({ id, startTime, endTime }) => (
           <Chip
             key={id}
-            label={`${startTime}–${endTime}`}
+            label={formatTimeRange({ startTime, endTime })}
             isSelected={id === session.id}
             onPress={() => selectSession(id)}
           />

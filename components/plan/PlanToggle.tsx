@@ -16,11 +16,12 @@ interface PlanToggleProps {
   name: string;
   isPlanned: boolean;
   onPress: () => void;
-  hasLabel?: boolean;
+  /** `filled` and `tonal` are labelled buttons. Use `tonal` beside another filled button. */
+  variant?: 'round' | 'filled' | 'tonal';
 }
 
 /** A plus that turns into a check once the activity or event is in the plan. */
-export function PlanToggle({ name, isPlanned, onPress, hasLabel = false }: PlanToggleProps): ReactElement {
+export function PlanToggle({ name, isPlanned, onPress, variant = 'round' }: PlanToggleProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const label = isPlanned ? t('plan.removeNamed', { name }) : t('plan.addNamed', { name });
@@ -29,14 +30,15 @@ export function PlanToggle({ name, isPlanned, onPress, hasLabel = false }: PlanT
     transform: [{ scale: withTiming(isPlanned ? 1 : HIDDEN_CHECK_SCALE, { duration: durations.toggle }) }],
   }));
 
-  if (hasLabel) {
+  if (variant !== 'round') {
+    const addLabel = variant === 'filled' ? t('plan.addShort') : t('plan.add');
     return (
       <Button
         isCompact
-        label={isPlanned ? t('plan.plannedShort') : t('plan.addShort')}
+        label={isPlanned ? t('plan.plannedShort') : addLabel}
         aria-label={label}
         icon={isPlanned ? 'check' : 'plus'}
-        variant={isPlanned ? 'tonal' : 'filled'}
+        variant={isPlanned ? 'tonal' : variant}
         onPress={onPress}
       />
     );

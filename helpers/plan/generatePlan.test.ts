@@ -216,3 +216,11 @@ it('plans a job that suits both siblings before one that suits only the elder', 
 
   expect(summarizePlan({ activities, children })).toEqual(['10:00 bakery defne,kerem', '10:30 lab defne']);
 });
+
+it("lets a sibling join the other's existing item", () => {
+  const bakery = createActivity('bakery', { nodeId: '0' });
+  const existingItems = [createItem(bakery, '11:30', { memberId: 'defne' })];
+  const children = ['defne', 'kerem'].map((id) => ({ id, age: 8, balance: 0 }));
+
+  expect(summarizePlan({ activities: [bakery], existingItems, children })).toEqual(['11:30 bakery kerem']);
+});

@@ -47,6 +47,8 @@ interface Candidate {
   startTime: string;
   slot: Slot;
   participants: ChildSchedule[];
+  /** The participants, and the siblings whose existing item they would join. */
+  groupSize: number;
 }
 
 function createSchedules(request: PlanRequest, arrivalTime: number): ChildSchedule[] {
@@ -111,7 +113,11 @@ function listCandidates(request: PlanRequest, schedules: ChildSchedule[], arriva
       const participants = schedules.filter(
         (schedule) => isSuitableForAge(activity, schedule.age) && canAttend(schedule, slot, request),
       );
-      return participants.length > 0 ? [{ activity, startTime, slot, participants }] : [];
+      const presentSiblings = schedules.filter(({ slots }) =>
+        slots.some((plannedSlot) => plannedSlot.activityId === activityId && plannedSlot.start === start),
+      );
+      const groupSize = participants.length + presentSiblings.length;
+      return participants.length > 0 ? [{ activity, startTime, slot, participants, groupSize }] : [];
     }),
   );
 }
@@ -123,7 +129,7 @@ function listCandidates(request: PlanRequest, schedules: ChildSchedule[], arriva
 export function generatePlan(request: PlanRequest): ProposedVisit[] {
   const arrivalTime = Math.max(Date.parse(request.session.startsAt), request.now.getTime());
   const candidates = listCandidates(request, createSchedules(request, arrivalTime), arrivalTime).sort(
-    (first, second) => second.participants.length - first.participants.length || first.slot.start - second.slot.start,
+    (first, second) => second.groupSize - first.groupSize || first.slot.start - second.slot.start,
   );
 
   const visits: ProposedVisit[] = [];
