@@ -1,13 +1,13 @@
 import { runSql } from '../../dev/databases';
 import { buyTickets } from '../../dev/orders';
-import { addCalendarDays } from '../../helpers/dates/venueTime';
+import { addCalendarDays, toVenueDate } from '../../helpers/dates/venueTime';
 import { expect, test } from '../support/gallery';
 import { publishEvent } from '../support/inbox';
-import { getTomorrow } from '../support/shop';
 import { createFutureSession } from '../support/tickets';
 
 test('inbox and promotions', async ({ page, app, backend, createAccount, capture, t, language }) => {
   const account = await createAccount({ marketingConsent: true });
+  const today = toVenueDate(new Date());
   const promotionTitle = { tr: 'Yarıyıl tatilinde iki kat Mino', en: 'Double Minos all winter break' };
   const eventTitle = { tr: 'Şehir Geçidi', en: 'City Parade' };
 
@@ -21,8 +21,8 @@ test('inbox and promotions', async ({ page, app, backend, createAccount, capture
       tr: 'Tatil boyunca her meslek iki kat Mino kazandırır. Minolar bilekliğe kendiliğinden yüklenir.',
       en: 'Every job pays twice during the break. The Minos go straight to the wristband.',
     },
-    startDate: getTomorrow(),
-    endDate: addCalendarDays(getTomorrow(), 11),
+    startDate: today,
+    endDate: addCalendarDays(today, 11),
   });
   await expect(page.getByRole('button', { name: promotionTitle[language] })).toBeVisible();
   await runSql(
