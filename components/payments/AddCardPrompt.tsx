@@ -13,7 +13,7 @@ export function AddCardPrompt({ title, message }: { title: string; message: stri
   const addCardAction = useAddCardAction();
 
   return (
-    <EmptyState illustration="payment-success" title={title} message={message} action={addCardAction}>
+    <EmptyState illustration="add-card" title={title} message={message} action={addCardAction}>
       <Text variant="caption" color="onSurfaceVariant" align="center" style={styles.note}>
         {t('payments.cards.verificationNote')}
       </Text>

@@ -28,7 +28,7 @@ export function SavedCards(): ReactElement {
       return isParent ? (
         <AddCardPrompt title={title} message={t('payments.cards.emptyBody')} />
       ) : (
-        <EmptyState illustration="payment-success" title={title} message={t('payments.cards.adultNote')} />
+        <EmptyState illustration="add-card" title={title} message={t('payments.cards.adultNote')} />
       );
     }
     return (

@@ -33,8 +33,8 @@ export function BalanceCard({ child, syncedAt, onTransfer }: BalanceCardProps): 
   return (
     <Card padding={0}>
       <Gradient variant="mino" style={styles.content}>
-        <Illustration name="mino-coin" width="46%" style={styles.largeCoin} />
-        <Illustration name="mino-coin" width={34} style={styles.smallCoin} />
+        <Illustration name="mino-coin" width={onTransfer ? '42%' : '26%'} style={styles.largeCoin} />
+        {onTransfer && <Illustration name="mino-coin" width={30} style={styles.smallCoin} />}
         <View
           accessible
           role="group"
@@ -43,11 +43,16 @@ export function BalanceCard({ child, syncedAt, onTransfer }: BalanceCardProps): 
         >
           <Avatar avatarId={child.avatarId} size={60} ringColor="white" />
           <View style={styles.texts}>
-            <Text variant="amount" color="onMino" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
-              {formatNumber(shownBalance)}
-            </Text>
+            <View style={styles.balance}>
+              <Text variant="amount" color="onMino" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+                {formatNumber(shownBalance)}
+              </Text>
+              <Text variant="bodyStrong" color="onMino">
+                {t('wallets.unit')}
+              </Text>
+            </View>
             <Text variant="caption" color="onMino">
-              {t('wallets.unitAndSync', { syncLabel })}
+              {syncLabel}
             </Text>
           </View>
         </View>
@@ -68,10 +73,11 @@ export function BalanceCard({ child, syncedAt, onTransfer }: BalanceCardProps): 
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: spacing.md, minHeight: 128, padding: spacing.lg },
-  largeCoin: { position: 'absolute', right: '-11%', bottom: -36, transform: [{ rotate: '14deg' }] },
-  smallCoin: { position: 'absolute', top: spacing.md, right: '24%', transform: [{ rotate: '-16deg' }] },
+  content: { gap: spacing.md, padding: spacing.lg },
+  largeCoin: { position: 'absolute', right: -30, bottom: -36, transform: [{ rotate: '14deg' }] },
+  smallCoin: { position: 'absolute', top: spacing.sm, right: spacing.md, transform: [{ rotate: '-16deg' }] },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
+  balance: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   action: { alignSelf: 'flex-start', minWidth: '54%' },
 });

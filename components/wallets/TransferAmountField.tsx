@@ -15,6 +15,9 @@ import { Illustration } from '@/shared/components/Illustration';
 const PRESET_AMOUNTS = [5, 10, 20, 50];
 const MAX_TEXT_LENGTH = 12;
 
+/** On a 320 pt screen, a longer text needs the coin's room. */
+const MAX_TEXT_LENGTH_BESIDE_COIN = 3;
+
 /** A text input cannot size itself to its text, so its width is computed from the width of Nunito's digits. */
 const DIGIT_WIDTH = 0.6 * typography.amount.fontSize;
 
@@ -59,7 +62,7 @@ export function TransferAmountField({
             onPress={() => stepAmount(-1)}
           />
           <View style={styles.value}>
-            <Illustration name="mino-coin" width={36} />
+            {text.length <= MAX_TEXT_LENGTH_BESIDE_COIN && <Illustration name="mino-coin" width={36} />}
             <TextInput
               aria-label={t('wallets.transfer.amount')}
               accessibilityHint={errorMessage}
