@@ -20,6 +20,8 @@ function createImportZone(targetDirectories, forbiddenDirectories) {
   return {
     target: targetDirectories.map((directory) => `./${directory}`),
     from: forbiddenDirectories.map((directory) => `./${directory}`),
+    // Every layer may use the API's types. The path is relative to `services`.
+    except: ['./api/generated.ts'],
   };
 }
 

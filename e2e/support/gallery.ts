@@ -9,7 +9,11 @@ const MAX_FRAME_COUNT = 8;
 
 /** Returns the first screenshot that equals its predecessor, or the last one when a spinner never settles. */
 async function takeSettledScreenshot(page: Page, path: string) {
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete || !image.checkVisibility()));
+  await page.waitForFunction(() => {
+    // A lazy image below the fold would never complete.
+    for (const image of document.images) image.loading = 'eager';
+    return [...document.images].every((image) => image.complete);
+  });
   let previousFrame = Buffer.alloc(0);
   for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
     const frame = await page.screenshot({ path, animations: 'disabled' });
