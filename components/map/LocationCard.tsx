@@ -29,7 +29,7 @@ function LocationSummary({ location }: { location: MapLocation }): ReactElement 
     <>
       <LocationThumbnail location={location} size={activity && !isNarrow ? 76 : 52} />
       <View style={styles.fill}>
-        <Text variant="captionStrong" tone={getLocationTone(location)} numberOfLines={1}>
+        <Text variant="captionStrong" tone={getLocationTone(location)} maxFontSizeMultiplier={1.2}>
           {useLocationCaption(location)}
         </Text>
         <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>

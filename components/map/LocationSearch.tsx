@@ -1,8 +1,9 @@
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { searchLocations, type MapLocation } from '@/helpers/map/locations';
+import { searchLocations, sortLocations, type MapLocation } from '@/helpers/map/locations';
+import { useLanguage } from '@/hooks/useLanguage';
 import { Banner } from '@/shared/components/Banner';
 import { Divider } from '@/shared/components/Divider';
 import { SearchField } from '@/shared/components/TextField';
@@ -19,7 +20,9 @@ interface LocationSearchProps {
 export function LocationSearch({ locations, onSelect, shortcuts }: LocationSearchProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const results = searchLocations(locations, query);
+  const language = useLanguage();
+  const sortedLocations = useMemo(() => sortLocations(locations, language), [locations, language]);
+  const results = searchLocations(sortedLocations, query);
 
   return (
     <>

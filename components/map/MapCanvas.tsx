@@ -58,7 +58,7 @@ function FloorPlan({ viewport, floor, focusPoints, children }: FloorPlanProps & 
 interface MapCanvasProps extends FloorPlanProps {
   /** Covers the bottom of the map. The plan is framed in the area above it. */
   panel: ReactNode;
-  /** Floats above the panel, at the right edge. */
+  /** Floats above the panel, and like it stays clear of the framed area. */
   controls?: ReactNode;
 }
 
@@ -77,8 +77,12 @@ export function MapCanvas({ panel, controls, ...planProps }: MapCanvasProps): Re
         }}
       >
         {viewport && <FloorPlan viewport={viewport} {...planProps} />}
-        <View style={styles.controls}>{controls}</View>
       </View>
+      {controls ? (
+        <View pointerEvents="box-none" style={styles.controls}>
+          {controls}
+        </View>
+      ) : null}
       {panel}
     </View>
   );
@@ -87,6 +91,6 @@ export function MapCanvas({ panel, controls, ...planProps }: MapCanvasProps): Re
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
-  controls: { position: 'absolute', right: spacing.lg, bottom: spacing.sm, flexDirection: 'row', gap: spacing.sm },
+  controls: { alignItems: 'flex-end', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   plan: { position: 'absolute', top: 0, left: 0, transformOrigin: 'top left', pointerEvents: 'none' },
 });

@@ -13,8 +13,10 @@ import { OfflineBanner } from '@/shared/components/OfflineBanner';
 import { QueryFallback, type QueryResult } from '@/shared/components/QueryContent';
 import { Screen } from '@/shared/components/Screen';
 import { Skeleton, SkeletonCards } from '@/shared/components/Skeleton';
+import { Tag } from '@/shared/components/Tag';
 
 import { LocationRow } from './LocationRow';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface MapStateProps {
   header: ReactNode;
@@ -37,11 +39,17 @@ export function MapFallback({ header, query }: MapStateProps): ReactElement {
 }
 
 export function MapOfflineBanner({ query }: Pick<MapStateProps, 'query'>): ReactElement | null {
+  const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowScreen();
   if (isOnline && !query.isRefetchError) return null;
   return (
     <View style={styles.banner}>
-      <OfflineBanner query={query} />
+      {isNarrow ? (
+        <Tag tone="warning" icon="cloud-off-outline" label={t('common.offline.title')} />
+      ) : (
+        <OfflineBanner query={query} />
+      )}
     </View>
   );
 }

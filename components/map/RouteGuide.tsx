@@ -96,7 +96,7 @@ export function RouteGuide({
       <Button variant="text" label={t('map.directions.changeStart')} onPress={onPickPosition} />
     </DirectionsPanel>
   );
-  const floorSwitch = (
+  const floorSwitch = floorNumbers.length > 1 && (
     <FloorSwitch
       floorNumbers={floorNumbers}
       value={floorNumber}

@@ -11,6 +11,8 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useViewportTransform } from './MapCanvas';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
+/** In points. The plan stays visible below the viewport, beside the controls and the panel's corners. */
+const BOTTOM_OVERHANG = 80;
 const STROKE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
 /** The path is computed in viewport points, so the stroke keeps its width and stays sharp at every zoom. */
@@ -49,4 +51,4 @@ export function RouteLine({ points }: { points: Point[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ overlay: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ overlay: { bottom: -BOTTOM_OVERHANG, pointerEvents: 'none' } });

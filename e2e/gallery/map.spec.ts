@@ -68,25 +68,22 @@ test('map and directions', async ({ page, app, createAccount, capture, t, langua
 
 test('map without data or camera', async ({ page, app, backend, createAccount, capture, t }) => {
   const account = await createAccount();
-  await app.stallRequests('/map');
-  await app.open(account, { cameraPermission: 'denied' });
-  await app.navigate('Map');
-  await expect(page.getByRole('progressbar').last()).toBeVisible();
-  await capture('map', 'loading');
-
-  await app.restoreRequests();
   await app.failRequests('/map');
-  await app.restart();
+  await app.open(account, { cameraPermission: 'denied' });
   await app.navigate('Map');
   await expect(getButton(page, t('ui.tryAgain'))).toBeVisible();
   await capture('map', 'error');
 
-  await app.restoreRequests();
+  await app.stallRequests('/map');
+  await app.restart();
+  await app.navigate('Map');
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await capture('map', 'loading');
+
   const { data: map } = await account.api.get('/map');
-  await page.route(`${backend.apiUrl}/map`, async (route) =>
-    route.fulfill({ response: await route.fetch(), json: { ...map, version: map.version + 1 } }),
-  );
-  await getButton(page, t('ui.tryAgain')).click();
+  await page.route(`${backend.apiUrl}/map`, (route) => route.fulfill({ json: { ...map, version: map.version + 1 } }));
+  await app.restart();
+  await app.navigate('Map');
   await expect(page.getByText(t('map.outdated.title'))).toBeVisible();
   await capture('map', 'outdated');
 

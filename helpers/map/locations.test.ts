@@ -1,6 +1,6 @@
 import { venueActivities, venueMap } from '@/tests/support/sampleVenue';
 
-import { findLocation, findNearestLocation, listLocations, searchLocations } from './locations';
+import { findLocation, findNearestLocation, listLocations, searchLocations, sortLocations } from './locations';
 import { parseSignPayload } from './signPayload';
 import { createWalkwayGraph } from './walkwayGraph';
 
@@ -15,6 +15,12 @@ describe('searchLocations', () => {
   ])('for %s finds %s', (query, expectedId) => {
     expect(searchLocations(locations, query).map(({ id }) => id)).toEqual([expectedId]);
   });
+});
+
+it('sorts names by the Turkish alphabet', () => {
+  const stations = locations.filter(({ id }) => ['dental-clinic', 'chocolate-factory', 'science-lab'].includes(id));
+
+  expect(sortLocations(stations, 'tr').map(({ name }) => name.tr[0])).toEqual(['B', 'Ç', 'D']);
 });
 
 it('finds a zone by its node, as the target of an event without a location', () => {

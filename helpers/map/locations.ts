@@ -67,6 +67,11 @@ export function searchLocations(locations: MapLocation[], query: string): MapLoc
   });
 }
 
+export function sortLocations(locations: MapLocation[], language: keyof LocalizedText): MapLocation[] {
+  const collator = new Intl.Collator(language);
+  return [...locations].sort((left, right) => collator.compare(left.name[language], right.name[language]));
+}
+
 export function findNearestLocation(
   graph: WalkwayGraph,
   fromNodeId: string,

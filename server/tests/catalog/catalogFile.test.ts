@@ -72,6 +72,12 @@ describe.each(Object.entries(importers))('%s', (_name, importFile) => {
       '',
       'duplicate key "capacity"',
     ],
+    [
+      'a terminal colour code',
+      EXAMPLE.replace('Çocuk', '\\u001b[32mÇocuk'),
+      'ticketTypes.0.name.tr',
+      'control character',
+    ],
     ['a misspelt key', EXAMPLE.replace('weekdays', 'weekDays'), 'sessions.0', 'weekDays'],
   ])('names the cause for %s', async (_variant, content, expectedPath, expectedMessage) => {
     expect(await importFile(content)).toEqual({

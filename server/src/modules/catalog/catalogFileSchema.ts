@@ -13,8 +13,17 @@ const MAX_BODY_LENGTH = 1000;
 const MAX_MINO_AMOUNT = 10_000;
 const MAX_COORDINATE = 100_000;
 
+/** Any but a tab or a line break. */
+const CONTROL_CHARACTER_PATTERN = /[^\P{Control}\t\r\n]/u;
+
 function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().normalize().trim().min(1).max(maxLength);
+  return z
+    .string()
+    .normalize()
+    .trim()
+    .min(1)
+    .max(maxLength)
+    .refine((text) => !CONTROL_CHARACTER_PATTERN.test(text), 'Contains a control character');
 }
 
 const nameSchema = z
