@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import { createTransport } from 'nodemailer';
+import MailComposer from 'nodemailer/lib/mail-composer';
 import type { Email, Mailer } from './Mailer.js';
 
 const SMTP_TIMEOUT_MS = 10_000;
@@ -24,13 +25,15 @@ export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
 
   return {
     async send(email) {
-      await transport.sendMail({
+      const message = new MailComposer({
         from: sender,
         to: { name: '', address: email.to },
         subject: email.subject,
         text: email.paragraphs.join('\n\n'),
         html: renderHtml(email),
-      });
+      }).compile();
+      // A prebuilt message takes one socket write; a streamed one takes a write per MIME fragment.
+      await transport.sendMail({ envelope: message.getEnvelope(), raw: await message.build() });
     },
     close: () => transport.close(),
   };

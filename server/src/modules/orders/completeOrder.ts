@@ -3,7 +3,7 @@ import type { Transaction } from '../../db/database.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { publishUpdate } from '../live-updates/liveUpdate.js';
 import { emailJob } from '../notifications/emailJob.js';
-import { notifyUser } from '../notifications/notifyUsers.js';
+import { insertUserNotification } from '../notifications/notifyUsers.js';
 import { sessions } from '../sessions/tables.js';
 import { issueTickets } from '../tickets/issueTickets.js';
 import { createPaidNotice } from './messages.js';
@@ -48,11 +48,15 @@ export async function completeOrder(
   if (!order) return false;
 
   await issueTickets(transaction, order);
-  await publishUpdate(transaction, { type: 'family', familyId: order.familyId }, ['tickets', 'orders']);
   if (order.userId) {
     const { message, email } = createPaidNotice(order, order);
-    await notifyUser(transaction, order.userId, message, now);
+    await insertUserNotification(transaction, order.userId, message, now);
     await emailJob.enqueue(transaction, { userId: order.userId, content: email });
   }
+  await publishUpdate(transaction, { type: 'family', familyId: order.familyId }, [
+    'tickets',
+    'orders',
+    'notifications',
+  ]);
   return true;
 }

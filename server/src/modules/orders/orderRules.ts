@@ -1,20 +1,16 @@
 import { ApiError } from '../../common/ApiError.js';
 import { getAgeOnDate } from '../../common/venueTime.js';
-import type { ticketTypes } from '../catalog/tables.js';
-import type { members } from '../family/tables.js';
 import { isSessionOnSale } from '../sessions/saleWindow.js';
+import type { MembersById, TicketType } from './orderSubqueries.js';
 import type { OrderRequest } from './schemas.js';
 import type { Holder, OrderLine } from './tables.js';
 
 const MAX_TICKET_COUNT = 20;
 const MAX_ADULTS_PER_CHILD = 4;
 
-type TicketType = Omit<typeof ticketTypes.$inferSelect, 'isActive'>;
-type FamilyMember = Pick<typeof members.$inferSelect, 'id' | 'birthDate'>;
-
 interface OrderContext {
   ticketTypes: TicketType[];
-  familyMembers: FamilyMember[];
+  membersById: MembersById;
   visitDate: string;
 }
 
@@ -41,7 +37,7 @@ function assertTicketCounts(lines: OrderLine[]): void {
 }
 
 function assertHolderFitsLine(holder: Holder, line: OrderLine, context: OrderContext, path: string): void {
-  const member = context.familyMembers.find(({ id }) => id === holder.memberId);
+  const member = holder.memberId ? context.membersById[holder.memberId] : undefined;
   if (holder.memberId && !member) throw new ApiError('not_found', { path, memberId: holder.memberId });
 
   const { ticketTypeId, minAge, maxAge } = line;

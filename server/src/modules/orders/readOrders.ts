@@ -5,11 +5,9 @@ import { createPage, getPageBounds, type Page, type PageQuery } from '../../comm
 import type { Database } from '../../db/database.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import type { UserCaller } from '../auth/authenticateUser.js';
-import { users } from '../auth/tables.js';
-import { venueSettings } from '../catalog/tables.js';
-import { members } from '../family/tables.js';
 import { charges } from '../payments/tables.js';
 import { sessions } from '../sessions/tables.js';
+import { entryGrantAmount, familyMembersById, type MembersById } from './orderSubqueries.js';
 import { formatOrderNumber } from './orderNumber.js';
 import type { Order } from './schemas.js';
 import { orderHolders, orders, type Holder } from './tables.js';
@@ -19,14 +17,6 @@ export interface OrderViewer {
   /** Null for a user without a family, who has no orders. */
   familyId: string | null;
 }
-
-type ProfilesByMemberId = Record<string, { name: string; avatarId: string }>;
-
-const profilesByMemberId = sql<ProfilesByMemberId | null>`(
-  SELECT json_object_agg(member.id, json_build_object(
-    'name', coalesce(member.name, account.display_name), 'avatarId', coalesce(member.avatar_id, account.avatar_id)))
-  FROM ${members} AS member LEFT JOIN ${users} AS account ON account.id = member.user_id
-  WHERE member.family_id = ${sql.placeholder('familyId')})`;
 
 function selectOrders(database: Database) {
   return database
@@ -53,8 +43,8 @@ function selectOrders(database: Database) {
       cardBrand: charges.cardBrand,
       cardLast4: charges.cardLast4,
       holdersByLine: orderHolders.holdersByLine,
-      profilesByMemberId,
-      entryGrantAmount: sql<number>`coalesce((SELECT entry_grant_amount FROM ${venueSettings}), 0)`,
+      membersById: familyMembersById,
+      entryGrantAmount,
     })
     .from(orders)
     .innerJoin(sessions, eq(sessions.id, orders.sessionId))
@@ -84,15 +74,15 @@ const selectOrderPage = definePreparedQuery('select_order_page', (database) =>
 
 type OrderView = Awaited<ReturnType<typeof selectOrder>>[number];
 
-function serializeHolders(holders: Holder[], profiles: ProfilesByMemberId | null): Order['lines'][number]['holders'] {
+function serializeHolders(holders: Holder[], membersById: MembersById): Order['lines'][number]['holders'] {
   return holders.flatMap((holder) => {
     if (!holder.memberId) return [holder];
-    const profile = profiles?.[holder.memberId];
-    return profile ? [{ ...holder, ...profile }] : [];
+    const member = membersById[holder.memberId];
+    return member ? [{ ...holder, name: member.name, avatarId: member.avatarId }] : [];
   });
 }
 
-function serializeOrder(row: OrderView, viewer: OrderViewer): Order {
+export function serializeOrder(row: OrderView, viewer: OrderViewer): Order {
   return {
     id: row.id,
     orderNumber: formatOrderNumber(row.sequenceNumber),
@@ -112,7 +102,7 @@ function serializeOrder(row: OrderView, viewer: OrderViewer): Order {
       name,
       qty,
       unitPriceTRY: convertToLira(unitPriceKurus),
-      holders: serializeHolders(row.holdersByLine?.[index] ?? [], row.profilesByMemberId),
+      holders: serializeHolders(row.holdersByLine?.[index] ?? [], row.membersById),
     })),
     totalTRY: convertToLira(row.totalKurus),
     status: row.status,

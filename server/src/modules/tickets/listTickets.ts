@@ -15,9 +15,29 @@ import { formatTicketCode } from './ticketSecrets.js';
 /** The wallet holds the tickets of this many orders: upcoming visits, soonest first, and then the latest others. */
 const WALLET_ORDER_COUNT = 50;
 
-function buildTicketQuery(database: Database, orderCount: number) {
+interface StoredTicket extends Omit<typeof tickets.$inferSelect, 'orderId' | 'usedAt'> {
+  usedAt: string | null;
+  holderRole: (typeof members.$inferSelect)['role'] | null;
+  holderName: string | null;
+  holderAvatarId: string | null;
+}
+
+/** One JSON value per order is much cheaper to decode than one wide row per ticket. */
+const orderTickets = sql<StoredTicket[]>`(
+  SELECT json_agg(ticket ORDER BY "seatIndex") FROM (
+    SELECT ${tickets.id}, seat_index AS "seatIndex", ${tickets.status}, kind, min_age AS "minAge", max_age AS "maxAge",
+      qr_payload AS "qrPayload", code, used_at AS "usedAt", member_id AS "memberId", ${members.role} AS "holderRole",
+      coalesce(${members.name}, ${users.displayName}) AS "holderName",
+      coalesce(${members.avatarId}, ${users.avatarId}) AS "holderAvatarId"
+    FROM ${tickets}
+    LEFT JOIN ${members} ON ${members.id} = ${tickets.memberId}
+    LEFT JOIN ${users} ON ${users.id} = ${members.userId}
+    WHERE ${tickets.orderId} = ${orders.id}
+  ) AS ticket)`;
+
+function selectVisits(database: Database) {
   const isUpcoming = sql`${orders.status} = 'paid' AND ${sessions.endsAt} > ${sql.placeholder('now')}`;
-  const visits = database
+  return database
     .select({
       orderId: orders.id,
       sequenceNumber: orders.sequenceNumber,
@@ -27,88 +47,68 @@ function buildTicketQuery(database: Database, orderCount: number) {
       endTime: sessions.endTime,
       startsAt: sessions.startsAt,
       endsAt: sessions.endsAt,
+      tickets: orderTickets,
     })
     .from(orders)
     .innerJoin(sessions, eq(sessions.id, orders.sessionId))
     .where(and(eq(orders.familyId, sql.placeholder('familyId')), isNotNull(orders.paidAt)))
-    .orderBy(sql`CASE WHEN ${isUpcoming} THEN ${sessions.startsAt} END`, desc(orders.sequenceNumber))
-    .limit(orderCount)
-    .as('visits');
-
-  return database
-    .select({
-      orderId: visits.orderId,
-      sequenceNumber: visits.sequenceNumber,
-      sessionId: visits.sessionId,
-      date: visits.date,
-      startTime: visits.startTime,
-      endTime: visits.endTime,
-      startsAt: visits.startsAt,
-      endsAt: visits.endsAt,
-      id: tickets.id,
-      status: tickets.status,
-      kind: tickets.kind,
-      minAge: tickets.minAge,
-      maxAge: tickets.maxAge,
-      qrPayload: tickets.qrPayload,
-      code: tickets.code,
-      usedAt: tickets.usedAt,
-      memberId: tickets.memberId,
-      holderRole: members.role,
-      holderName: sql<string | null>`coalesce(${members.name}, ${users.displayName})`,
-      holderAvatarId: sql<string | null>`coalesce(${members.avatarId}, ${users.avatarId})`,
-    })
-    .from(visits)
-    .innerJoin(tickets, eq(tickets.orderId, visits.orderId))
-    .leftJoin(members, eq(members.id, tickets.memberId))
-    .leftJoin(users, eq(users.id, members.userId))
-    .orderBy(visits.startsAt, visits.sequenceNumber, tickets.seatIndex);
+    .orderBy(sql`CASE WHEN ${isUpcoming} THEN ${sessions.startsAt} END`, desc(orders.sequenceNumber));
 }
 
-const selectWalletTickets = definePreparedQuery('select_wallet_tickets', (database) =>
-  buildTicketQuery(database, WALLET_ORDER_COUNT),
+const selectWalletVisits = definePreparedQuery('select_wallet_visits', (database) =>
+  selectVisits(database).limit(WALLET_ORDER_COUNT),
 );
 
-type TicketView = Awaited<ReturnType<typeof selectWalletTickets>>[number];
+type Visit = Awaited<ReturnType<typeof selectWalletVisits>>[number];
 
-function getTicketStatus({ status, endsAt }: TicketView, now: Date): Ticket['status'] {
-  if (status === 'void' || (status === 'valid' && endsAt <= now)) return 'expired';
-  return status;
+function getTicketStatus({ status }: StoredTicket, hasSessionEnded: boolean): Ticket['status'] {
+  return status === 'void' || (status === 'valid' && hasSessionEnded) ? 'expired' : status;
 }
 
-function serializeTicket(row: TicketView, caller: UserCaller, now: Date): Ticket {
-  const isHolderVisible = row.memberId !== null && (row.holderRole !== 'child' || canViewChild(caller, row.memberId));
-  const isRefunded = row.status === 'refunded';
-  return {
-    id: row.id,
-    orderId: row.orderId,
-    orderNumber: formatOrderNumber(row.sequenceNumber),
-    status: getTicketStatus(row, now),
-    kind: row.kind,
-    minAge: row.minAge,
-    maxAge: row.maxAge,
-    memberId: isHolderVisible ? row.memberId : null,
-    holderName: isHolderVisible ? row.holderName : null,
-    holderAvatarId: isHolderVisible ? row.holderAvatarId : null,
-    qrPayload: isRefunded ? null : row.qrPayload,
-    ticketCode: isRefunded ? null : formatTicketCode(row.code),
-    usedAt: row.usedAt?.toISOString() ?? null,
-    sessionId: row.sessionId,
-    date: row.date,
-    startTime: row.startTime,
-    endTime: row.endTime,
-    startsAt: row.startsAt.toISOString(),
-    endsAt: row.endsAt.toISOString(),
-  };
+function serializeVisitTickets(visit: Visit, caller: UserCaller, now: Date): Ticket[] {
+  const startsAt = visit.startsAt.toISOString();
+  const endsAt = visit.endsAt.toISOString();
+
+  return visit.tickets.map((ticket) => {
+    const { memberId } = ticket;
+    const isHolderVisible = memberId !== null && (ticket.holderRole !== 'child' || canViewChild(caller, memberId));
+    const isRefunded = ticket.status === 'refunded';
+    return {
+      id: ticket.id,
+      orderId: visit.orderId,
+      orderNumber: formatOrderNumber(visit.sequenceNumber),
+      status: getTicketStatus(ticket, visit.endsAt <= now),
+      kind: ticket.kind,
+      minAge: ticket.minAge,
+      maxAge: ticket.maxAge,
+      memberId: isHolderVisible ? memberId : null,
+      holderName: isHolderVisible ? ticket.holderName : null,
+      holderAvatarId: isHolderVisible ? ticket.holderAvatarId : null,
+      qrPayload: isRefunded ? null : ticket.qrPayload,
+      ticketCode: isRefunded ? null : formatTicketCode(ticket.code),
+      usedAt: ticket.usedAt && new Date(ticket.usedAt).toISOString(),
+      sessionId: visit.sessionId,
+      date: visit.date,
+      startTime: visit.startTime,
+      endTime: visit.endTime,
+      startsAt,
+      endsAt,
+    };
+  });
+}
+
+function serializeTickets(visits: Visit[], caller: UserCaller, now: Date): Ticket[] {
+  return visits
+    .toSorted((left, right) => +left.startsAt - +right.startsAt || left.sequenceNumber - right.sequenceNumber)
+    .flatMap((visit) => serializeVisitTickets(visit, caller, now));
 }
 
 export async function listWalletTickets(database: Database, caller: UserCaller, now: Date): Promise<Ticket[]> {
-  const rows = await selectWalletTickets(database, { familyId: caller.membership?.familyId ?? null, now });
-  return rows.map((row) => serializeTicket(row, caller, now));
+  const visits = await selectWalletVisits(database, { familyId: caller.membership?.familyId ?? null, now });
+  return serializeTickets(visits, caller, now);
 }
 
 export async function listAllTickets(database: Database, caller: UserCaller, now: Date): Promise<Ticket[]> {
-  const query = buildTicketQuery(database, Number.MAX_SAFE_INTEGER);
-  const rows = await query.execute({ familyId: caller.membership?.familyId ?? null, now });
-  return rows.map((row) => serializeTicket(row, caller, now));
+  const visits = await selectVisits(database).execute({ familyId: caller.membership?.familyId ?? null, now });
+  return serializeTickets(visits, caller, now);
 }
