@@ -91,7 +91,12 @@ export function MyPlan({ openItemId, onOpenItem, onBrowseJobs }: MyPlanProps): R
 
   // A dragged row must be drawn over its neighbours, which the cells of a virtualized list prevent.
   return (
-    <ScrollView tabIndex={0} refreshControl={refreshControl} contentContainerStyle={[styles.content, padding]}>
+    <ScrollView
+      key={date}
+      tabIndex={0}
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, padding]}
+    >
       <PlanHeader date={date} isPast={isPast} onSelectDate={selectDate} onAdd={isEditable ? onBrowseJobs : undefined} />
       <QueryContent
         query={plan.query}

@@ -17,6 +17,7 @@ import { Text } from '@/shared/components/Text';
 import { Attendees } from './Attendees';
 import { LocationPortrait } from './LocationPortrait';
 import { PlanItemForm, type PlanItemFormProps } from './PlanItemForm';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useOpenDirections } from './useOpenDirections';
 import { WarningBanner } from './WarningBanner';
 
@@ -33,6 +34,7 @@ export function PlanItemSheet({ itemId, readOnlyReason, ...props }: PlanItemShee
   const { t } = useTranslation();
   const { localize } = useFormatters();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const openDirections = useOpenDirections();
 
   // The item stays open if someone else removes it meanwhile, so that an edit in progress is not lost.
@@ -58,7 +60,7 @@ export function PlanItemSheet({ itemId, readOnlyReason, ...props }: PlanItemShee
   return (
     <BottomSheet isOpen onClose={onClose} aria-label={localize(item.title)}>
       <View style={styles.header}>
-        <LocationPortrait {...item} size={PORTRAIT_SIZE} />
+        {!isNarrow && <LocationPortrait {...item} size={PORTRAIT_SIZE} />}
         <View style={styles.title}>
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.2}>
             {localize(item.title)}

@@ -2,9 +2,14 @@ import { expect, test } from '../support/fixtures';
 import { PLAN_DATE } from '../support/plan';
 import { createChildren } from '../support/shop';
 
-test('two overlapping activities for the same child both get a conflict mark', async ({ page, app, createAccount }) => {
+test('two overlapping activities for the same child both get a conflict mark', async ({
+  page,
+  app,
+  backend,
+  createAccount,
+}) => {
   const parent = await createAccount({ reminderAlertsEnabled: true });
-  await createChildren(parent, { Defne: 8, Kerem: 5 });
+  await createChildren(backend, parent, { Defne: 8, Kerem: 5 });
   await app.open(parent, { path: `/plan/${PLAN_DATE}`, notificationPermission: 'granted' });
   await page.getByRole('button', { name: 'Browse jobs' }).click();
 

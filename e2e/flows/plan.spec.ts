@@ -1,5 +1,6 @@
+import { addAdult } from '../support/family';
 import { expect, test } from '../support/fixtures';
-import { createJobItem, joinFamilyAsAdult, PLAN_DATE, readPlanSummary, savePlan } from '../support/plan';
+import { createJobItem, PLAN_DATE, readPlanSummary, savePlan } from '../support/plan';
 import { createChildren } from '../support/shop';
 
 const PLAN_PATH = `/plan/${PLAN_DATE}`;
@@ -8,10 +9,11 @@ const TWO_JOBS = [createJobItem('fire-station', '10:20'), createJobItem('pizzeri
 test('Plan my day fills the session around the existing item, without a warning', async ({
   page,
   app,
+  backend,
   createAccount,
 }) => {
   const parent = await createAccount();
-  await createChildren(parent, { Defne: 8, Kerem: 5 });
+  await createChildren(backend, parent, { Defne: 8, Kerem: 5 });
   await savePlan(parent, [createJobItem('fire-station', '11:20')]);
   await app.open(parent, { path: PLAN_PATH });
 
@@ -26,9 +28,9 @@ test('Plan my day fills the session around the existing item, without a warning'
   expect(await readPlanSummary(parent)).toContain('11:20 fire-station');
 });
 
-test('discarding a proposal saves nothing', async ({ page, app, createAccount }) => {
+test('discarding a proposal saves nothing', async ({ page, app, backend, createAccount }) => {
   const parent = await createAccount();
-  await createChildren(parent, { Defne: 8 });
+  await createChildren(backend, parent, { Defne: 8 });
   await app.open(parent, { path: PLAN_PATH });
 
   await page.getByRole('button', { name: 'Plan my day' }).click();
@@ -59,11 +61,12 @@ test('dragging an item reschedules the plan, and undo restores it', async ({ pag
 test("an adult sees a parent's change live, without the items of a hidden child", async ({
   page,
   app,
+  backend,
   createAccount,
 }) => {
   const [parent, adult] = [await createAccount(), await createAccount()];
-  const [defne, kerem] = await createChildren(parent, { Defne: 8, Kerem: 5 });
-  await joinFamilyAsAdult(parent, adult, [defne.id]);
+  const [defne, kerem] = await createChildren(backend, parent, { Defne: 8, Kerem: 5 });
+  await addAdult(parent, adult, { canViewChildIds: [defne.id] });
   await app.open(adult, { path: PLAN_PATH });
   await expect(page.getByText('When a parent adds jobs and events')).toBeVisible();
 

@@ -1,13 +1,14 @@
 import { runSql } from '../../dev/databases';
 import { addCalendarDays } from '../../helpers/dates/venueTime';
+import { addAdult } from '../support/family';
 import { expect, test } from '../support/gallery';
-import { createJobItem, joinFamilyAsAdult, PLAN_DATE, savePlan } from '../support/plan';
+import { createJobItem, PLAN_DATE, savePlan } from '../support/plan';
 import { createChildren } from '../support/shop';
 
 const PARADE_ID = `city-parade-${PLAN_DATE}`;
 
-async function createFamilyWithPlan(parent) {
-  const [defne, kerem] = await createChildren(parent, { Defne: 8, 'Kerem Abdurrahman': 5 });
+async function createFamilyWithPlan(backend, parent) {
+  const [defne, kerem] = await createChildren(backend, parent, { Defne: 8, 'Kerem Abdurrahman': 5 });
   await savePlan(parent, [
     createJobItem('fire-station', '10:20', defne),
     createJobItem('pizzeria', '11:00', defne),
@@ -18,9 +19,9 @@ async function createFamilyWithPlan(parent) {
   return { defne, kerem };
 }
 
-test('jobs and events', async ({ page, app, createAccount, capture, t }) => {
+test('jobs and events', async ({ page, app, backend, createAccount, capture, t }) => {
   const parent = await createAccount();
-  await createFamilyWithPlan(parent);
+  await createFamilyWithPlan(backend, parent);
   await app.open(parent, { notificationPermission: 'undetermined' });
   await expect(page.getByText(t('plan.next.title'), { exact: true })).toBeVisible();
   await capture('home', 'next-plan-item');
@@ -62,7 +63,7 @@ test('jobs and events', async ({ page, app, createAccount, capture, t }) => {
 
 test('my plan', async ({ page, app, backend, createAccount, capture, t }) => {
   const parent = await createAccount({ reminderAlertsEnabled: true });
-  await createFamilyWithPlan(parent);
+  await createFamilyWithPlan(backend, parent);
   await app.open(parent, { path: `/plan/${PLAN_DATE}`, notificationPermission: 'granted' });
   await expect(page.getByTestId('plan-item')).toHaveCount(5);
   await capture('plan', 'conflict');
@@ -107,10 +108,10 @@ test('my plan', async ({ page, app, backend, createAccount, capture, t }) => {
   await capture('plan', 'past');
 });
 
-test("an adult's view", async ({ page, app, createAccount, capture }) => {
+test("an adult's view", async ({ page, app, backend, createAccount, capture }) => {
   const [parent, adult] = [await createAccount(), await createAccount()];
-  const { defne } = await createFamilyWithPlan(parent);
-  await joinFamilyAsAdult(parent, adult, [defne.id]);
+  const { defne } = await createFamilyWithPlan(backend, parent);
+  await addAdult(parent, adult, { canViewChildIds: [defne.id] });
   await app.open(adult, { path: `/plan/${PLAN_DATE}` });
   await expect(page.getByTestId('plan-item')).toHaveCount(4);
   await capture('plan', 'adult');

@@ -17,8 +17,3 @@ export async function readPlanSummary({ api }: Account) {
   const { data: plan } = await api.get(`/plan?date=${PLAN_DATE}`);
   return plan.items.map(({ startTime, refId }) => `${startTime} ${refId}`);
 }
-
-export async function joinFamilyAsAdult(owner: Account, adult: Account, canViewChildIds: string[]) {
-  const { data: invite } = await owner.api.post('/invites', { role: 'adult', spendLimitDaily: 0, canViewChildIds });
-  await adult.api.post('/invites/accept', { code: invite.code });
-}
