@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { orderExpiryJob } from '../../src/modules/orders/expiryJob.js';
+import { purgeUnstartedOrdersJob } from '../../src/modules/orders/purgeUnstartedOrdersJob.js';
 import { createSession, createTestCatalog, importTestCatalog } from '../support/catalog.js';
 import { createChild } from '../support/families.js';
 import { createDraftOrder, createOrderRequest, getTakenSeatCount, GUEST_CHILD } from '../support/payments.js';
@@ -78,6 +79,26 @@ describe('a draft', () => {
     await orderExpiryJob.run(server.dependencies);
 
     expect((await owner.get(`/orders/${order.id}`)).body).toMatchObject({ failureReason: 'order_expired' });
+  });
+
+  it('is deleted 7 days after it failed without a payment', async () => {
+    const owner = await createOwner(server);
+    const order = await createDraftOrder(owner, (await createSession(server)).id);
+    await owner.post(`/orders/${order.id}/cancel`);
+    server.clock.advance({ days: 7 });
+
+    await purgeUnstartedOrdersJob.run(server.dependencies);
+
+    expect((await owner.get(`/orders/${order.id}`)).status).toBe(404);
+  });
+
+  it('is returned as a later read returns it', async () => {
+    const owner = await createOwner(server);
+    const holders = [{ memberId: (await createChild(server, owner.familyId)).id }, GUEST_CHILD];
+
+    const order = await createDraftOrder(owner, (await createSession(server)).id, { holders, adultCount: 1 });
+
+    expect((await owner.get(`/orders/${order.id}`)).body).toEqual(order);
   });
 
   it('is created once per Idempotency-Key', async () => {

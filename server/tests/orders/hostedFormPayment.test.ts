@@ -237,6 +237,17 @@ describe('cancellation', () => {
     expect(body.status).toBe('paid');
   });
 
+  it('asks the processor at most 10 times a minute about a payment under review', async () => {
+    const { buyer, order } = await setUpPendingOrder();
+    server.processor.scriptPayment({ outcome: 'review' });
+    await submitHostedForm(order.paymentUrl);
+    for (let count = 0; count < 10; count += 1) await buyer.post(`/orders/${order.id}/cancel`);
+
+    const { body } = await buyer.post(`/orders/${order.id}/cancel`);
+
+    expect(body.code).toBe('rate_limited');
+  });
+
   it('is allowed five times per day', async () => {
     const session = await createSession(server);
     const buyer = await createOwner(server);

@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { reconciliationJob } from '../../src/modules/payments/reconciliation.js';
 import { createApiClient } from '../support/apiClient.js';
 import { createSession, createTestCatalog, importTestCatalog } from '../support/catalog.js';
@@ -71,6 +71,22 @@ describe('a successful payment', () => {
     expect(body.items).toMatchObject([
       { kind: 'ticket', title: 'Your tickets are ready', link: `tickets/${order.id}` },
     ]);
+  });
+
+  it('holds no database connection while it waits for the processor', async () => {
+    const { pay } = await setUpDraft();
+    const pool = server.database.$client;
+    const { paymentProcessor } = server.dependencies;
+    const { chargeStoredCard } = paymentProcessor;
+    let busyConnectionCount;
+    vi.spyOn(paymentProcessor, 'chargeStoredCard').mockImplementationOnce((request) => {
+      busyConnectionCount = pool.totalCount - pool.idleCount;
+      return chargeStoredCard(request);
+    });
+
+    await pay();
+
+    expect(busyConnectionCount).toBe(0);
   });
 
   it('publishes a live update', async () => {

@@ -4,7 +4,7 @@ import { runTransaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { hasPendingPayment } from '../payments/chargeOutcome.js';
 import { findCharge } from '../payments/charges.js';
-import { lookUpCharge, pollCharge } from '../payments/lookUpCharge.js';
+import { FORCED_LOOKUP_LIMIT, lookUpCharge, pollCharge } from '../payments/lookUpCharge.js';
 import { failDraftOrders, failPendingOrder } from './failOrder.js';
 import { readOrder, type OrderViewer } from './readOrders.js';
 import type { Order } from './schemas.js';
@@ -19,6 +19,7 @@ export async function abandonPayment(dependencies: Dependencies, chargeId: strin
   const charge = await findCharge(database, chargeId);
   if (charge?.method !== 'hosted_form') return pollCharge(dependencies, chargeId);
 
+  await dependencies.rateLimiter.consume(FORCED_LOOKUP_LIMIT, chargeId);
   const payments = await lookUpCharge(dependencies, charge);
   if (!payments) throw new ApiError('processor_unavailable');
   if (hasPendingPayment(payments)) return;

@@ -107,7 +107,7 @@ export const orderRoutes = [
     access: parentAccess,
     params: idParamsSchema,
     response: { status: 200, schema: orderSchema },
-    errorCodes: ['not_found', 'processor_unavailable'],
+    errorCodes: ['not_found', 'rate_limited', 'processor_unavailable'],
     handle: ({ dependencies, caller, params }) => cancelOrder(dependencies, getOrderViewer(caller), params.id),
   }),
   defineRoute({

@@ -1,5 +1,7 @@
+import { secondsInMinute } from 'date-fns/constants';
 import { subSeconds } from 'date-fns/subSeconds';
 import { and, eq, isNull, lte, or } from 'drizzle-orm';
+import type { RateLimit } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ProcessorError, type ProcessorPayment } from '../../integrations/payments/PaymentProcessor.js';
 import { catchProcessorError } from './catchProcessorError.js';
@@ -8,6 +10,9 @@ import { charges, type Charge } from './tables.js';
 
 /** The app polls faster than the processor's rate limit allows lookups. */
 const POLL_INTERVAL_SECONDS = 3;
+
+/** Per charge, for the lookups that a customer triggers and that cannot be skipped: the callback and cancellation. */
+export const FORCED_LOOKUP_LIMIT: RateLimit = { name: 'payment_lookup', maxCount: 10, windowSeconds: secondsInMinute };
 
 /** Asks the processor and settles the charge. Returns its payments, or null when the processor did not answer. */
 export async function lookUpCharge(

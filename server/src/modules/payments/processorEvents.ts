@@ -1,16 +1,12 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
-import { secondsInMinute } from 'date-fns/constants';
 import { ApiError } from '../../common/ApiError.js';
-import type { RateLimit } from '../../common/rateLimiter.js';
 import { idSchema } from '../../common/schemas.js';
 import { hashSecret } from '../../common/secrets.js';
 import type { Dependencies } from '../../dependencies.js';
 import { findCharge } from './charges.js';
-import { lookUpCharge } from './lookUpCharge.js';
+import { FORCED_LOOKUP_LIMIT, lookUpCharge } from './lookUpCharge.js';
 import { getCallbackSignature } from './processorUrls.js';
-
-const CALLBACK_LIMIT: RateLimit = { name: 'payment_callback', maxCount: 10, windowSeconds: secondsInMinute };
 
 /** A webhook only triggers a lookup. It is acknowledged after the commit, so a failed one is delivered again. */
 export async function handleWebhook(
@@ -43,6 +39,6 @@ export async function handleCallback(
   const charge = await findCharge(dependencies.database, reference);
   if (charge?.status !== 'pending') return;
 
-  await dependencies.rateLimiter.consume(CALLBACK_LIMIT, reference);
+  await dependencies.rateLimiter.consume(FORCED_LOOKUP_LIMIT, reference);
   await lookUpCharge(dependencies, charge, { hasBrowserReturned: true });
 }
