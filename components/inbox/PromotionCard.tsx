@@ -39,7 +39,7 @@ export function PromotionCard(): ReactElement | null {
             {localize(promotion.title)}
           </Text>
           <View style={styles.link}>
-            <Text variant="smallStrong" color="onMino" style={styles.linkLabel}>
+            <Text variant="smallStrong" color="onMino" maxFontSizeMultiplier={1.1} style={styles.linkLabel}>
               {t('inbox.promotion.seeOffer')}
             </Text>
             <Icon name="chevron-right" size={18} color="onMino" />

@@ -8,7 +8,7 @@ import { useGetMe } from '@/hooks/apis/me/useGetMe';
 import { useGetPromotion } from '@/hooks/apis/promotions/useGetPromotion';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { isResourceUnavailable } from '@/services/api/apiError';
+import { isResourceUnavailable, toApiError } from '@/services/api/apiError';
 import type { Promotion } from '@/services/api/generated';
 import { AppBar } from '@/shared/components/AppBar';
 import { Button } from '@/shared/components/Button';
@@ -54,7 +54,8 @@ export function PromotionDetail({ promotionId }: { promotionId: string }): React
   const query = useGetPromotion(promotionId);
   const header = <AppBar title={t('inbox.promotion.title')} />;
 
-  if (isResourceUnavailable(query.error)) {
+  // A link can carry an id that no promotion could have, which the server refuses as invalid.
+  if (isResourceUnavailable(query.error) || toApiError(query.error).code === 'validation_failed') {
     return (
       <Screen header={header}>
         <EmptyState

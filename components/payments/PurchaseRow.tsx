@@ -37,7 +37,7 @@ export function PurchaseRow({ purchase }: { purchase: Purchase }): ReactElement 
           </Text>
         </View>
         <View style={styles.line}>
-          <Text variant="small" color="onSurfaceVariant" style={styles.label}>
+          <Text variant="small" color="onSurfaceVariant" style={styles.details}>
             {formatTime(at)}
             {declineReason && ` · ${t(`payments.declines.${declineReason}.title`)}`}
           </Text>
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
   },
   // The value moves under the label only when it would leave the label less than this width.
   label: { flexGrow: 1, flexBasis: 110 },
+  details: { flexGrow: 1, flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -31,7 +31,7 @@ test('a message about a withdrawn event says that it is gone', async ({ page, ap
 
   await message.click();
 
-  await expect(page.getByText('This is no longer here')).toBeVisible();
+  await expect(page.getByText('This event is no longer on')).toBeVisible();
 });
 
 test('the next account on a phone gets no message, reminder or ticket of the previous one', async ({
