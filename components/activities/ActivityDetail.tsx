@@ -20,7 +20,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Activity } from '@/services/api/generated';
 import { AppBar } from '@/shared/components/AppBar';
-import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Note } from '@/shared/components/Note';
 import { OfflineBanner } from '@/shared/components/OfflineBanner';
@@ -29,7 +28,7 @@ import { Screen } from '@/shared/components/Screen';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { Text } from '@/shared/components/Text';
 
-import { detailActionStyle, DetailScreen, DetailSkeleton } from './DetailScreen';
+import { DetailScreen, DetailSkeleton } from './DetailScreen';
 import { FactTiles } from './FactTiles';
 
 type ActivitiesQuery = ReturnType<typeof useGetActivities>;
@@ -126,26 +125,21 @@ function LoadedActivityDetail({ activity, query }: { activity: Activity; query: 
       title={localize(activity.name)}
       description={localize(activity.description)}
       onRefresh={query.refetch}
-      actions={
-        <>
-          <Button
-            variant={plan.isParent ? 'tonal' : 'filled'}
-            icon="map-marker-outline"
-            label={t('activities.showOnMap')}
-            style={detailActionStyle}
-            onPress={() =>
-              navigation.navigate('Tabs', { screen: 'Map', params: { activityId: activity.id } }, { pop: true })
-            }
+      mapAction={{
+        icon: 'map-marker-outline',
+        label: t('activities.showOnMap'),
+        onPress: () =>
+          navigation.navigate('Tabs', { screen: 'Map', params: { activityId: activity.id } }, { pop: true }),
+      }}
+      planButton={
+        plan.isParent && (
+          <PlanFooterButton
+            plannedItem={plannedItem}
+            isSaving={isSaving}
+            isDisabled={!startTime}
+            onAdd={addSelection}
           />
-          {plan.isParent && (
-            <PlanFooterButton
-              plannedItem={plannedItem}
-              isSaving={isSaving}
-              isDisabled={!startTime}
-              onAdd={addSelection}
-            />
-          )}
-        </>
+        )
       }
     >
       <OfflineBanner query={query} message={plan.isParent ? t('plan.needsConnection') : undefined} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHIP_AVATAR_SIZE } from '@/components/plan/AssigneePicker';
-import { radii, spacing } from '@/constants/theme';
+import { radii } from '@/constants/theme';
 import { listSuitableAges, type ActivityFilters } from '@/helpers/activities/filterActivities';
 import type { PlanChild } from '@/helpers/plan/warnings';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -103,7 +103,7 @@ export function ActivityFilterBar({
       </BottomSheet>
 
       <BottomSheet isOpen={openSheet === 'zone'} onClose={closeSheet} title={t('activities.filters.zoneTitle')}>
-        <View style={styles.zones}>
+        <View>
           <RadioRow
             title={t('activities.filters.anyZone')}
             leading={<IconTile icon="city-variant-outline" size={ZONE_THUMBNAIL_SIZE} />}
@@ -126,6 +126,5 @@ export function ActivityFilterBar({
 }
 
 const styles = StyleSheet.create({
-  zones: { marginHorizontal: -spacing.md },
   zoneThumbnail: { width: ZONE_THUMBNAIL_SIZE, borderRadius: radii.field },
 });

@@ -1,19 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getZoneTone, radii, spacing } from '@/constants/theme';
+import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
+import { getZoneTone, lightTheme, radii, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { IconButton } from '@/shared/components/IconButton';
+import { Button } from '@/shared/components/Button';
+import { IconButton, type IconButtonProps } from '@/shared/components/IconButton';
 import { ZoneScene } from '@/shared/components/Illustration';
 import { Screen } from '@/shared/components/Screen';
 import { Skeleton } from '@/shared/components/Skeleton';
 import { Tag } from '@/shared/components/Tag';
 import { Text } from '@/shared/components/Text';
 
-const SCENE_HEIGHT_PER_WINDOW_HEIGHT = 0.3;
+const SCENE_HEIGHT_PER_WINDOW_HEIGHT = 0.28;
 
 interface DetailScreenProps {
   zoneId: string;
@@ -22,35 +25,46 @@ interface DetailScreenProps {
   title: string;
   description: string;
   onRefresh: () => Promise<unknown>;
-  /** The footer's buttons. */
-  actions: ReactNode;
+  mapAction: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>;
+  /** Without it, `mapAction` is the screen's main action. */
+  planButton: ReactNode;
   children: ReactNode;
 }
 
 /** The layout that a job and an event share: the zone's scene, with the details on a sheet over it. */
 export function DetailScreen(props: DetailScreenProps): ReactElement {
-  const { zoneId, locationName, floor, title, description, onRefresh, actions, children } = props;
+  const { zoneId, locationName, floor, title, description, onRefresh, mapAction, planButton, children } = props;
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const isNarrow = useIsNarrowLayout();
+  // The artwork is light in both themes. Its sky continues behind the status bar, which therefore has dark icons.
+  const skyColor = lightTheme.tones[getZoneTone(zoneId)].background;
 
-  // The scene starts below the status bar, whose light icons in the dark theme would not show on the artwork.
+  const footer = (
+    <View style={styles.actions}>
+      {planButton && isNarrow ? (
+        <IconButton variant="tonal" {...mapAction} />
+      ) : (
+        <Button variant={planButton ? 'tonal' : 'filled'} style={styles.action} {...mapAction} />
+      )}
+      {planButton ? <View style={styles.action}>{planButton}</View> : null}
+    </View>
+  );
+
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.backgroundStart }]}>
+    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: skyColor }]}>
+      {isFocused && <StatusBar style="dark" />}
       <IconButton
         icon="arrow-left"
         label={t('ui.back')}
         onPress={() => navigation.goBack()}
         style={[styles.back, { top: insets.top + spacing.md }]}
       />
-      <Screen
-        isFullBleed
-        onRefresh={onRefresh}
-        contentStyle={{ backgroundColor: colors.surface }}
-        footer={<View style={styles.actions}>{actions}</View>}
-      >
+      <Screen isFullBleed onRefresh={onRefresh} contentStyle={{ backgroundColor: colors.surface }} footer={footer}>
         <ZoneScene zoneId={zoneId} height={height * SCENE_HEIGHT_PER_WINDOW_HEIGHT} />
         <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
           <View style={styles.introduction}>
@@ -81,8 +95,6 @@ export function DetailSkeleton(): ReactElement {
   );
 }
 
-export const detailActionStyle = { flexGrow: 1 };
-
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   back: { position: 'absolute', left: spacing.lg, zIndex: 1 },
@@ -96,5 +108,6 @@ const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
   introduction: { gap: 6 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  action: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { detailActionStyle, DetailScreen, DetailSkeleton } from '@/components/activities/DetailScreen';
+import { DetailScreen, DetailSkeleton } from '@/components/activities/DetailScreen';
 import { FactTiles } from '@/components/activities/FactTiles';
 import { AssigneePicker } from '@/components/plan/AssigneePicker';
 import { PlanFooterButton } from '@/components/plan/PlanFooterButton';
@@ -19,7 +19,6 @@ import { isResourceUnavailable, toApiError } from '@/services/api/apiError';
 import type { VenueEvent } from '@/services/api/generated';
 import { AppBar } from '@/shared/components/AppBar';
 import { Banner } from '@/shared/components/Banner';
-import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { OfflineBanner } from '@/shared/components/OfflineBanner';
 import { QueryFallback } from '@/shared/components/QueryContent';
@@ -81,19 +80,15 @@ function LoadedEventDetail({ event, query }: { event: VenueEvent; query: EventQu
       title={localize(event.title)}
       description={localize(event.body)}
       onRefresh={query.refetch}
-      actions={
-        <>
-          <Button
-            variant={canAdd ? 'tonal' : 'filled'}
-            icon="directions"
-            label={t('activities.directions')}
-            style={detailActionStyle}
-            onPress={() => navigation.navigate('Directions', { nodeId: event.nodeId, eventId: event.id })}
-          />
-          {canAdd && (
-            <PlanFooterButton plannedItem={plannedItem} isSaving={isSaving} onAdd={() => addEvent(event, memberId)} />
-          )}
-        </>
+      mapAction={{
+        icon: 'directions',
+        label: t('activities.directions'),
+        onPress: () => navigation.navigate('Directions', { nodeId: event.nodeId, eventId: event.id }),
+      }}
+      planButton={
+        canAdd && (
+          <PlanFooterButton plannedItem={plannedItem} isSaving={isSaving} onAdd={() => addEvent(event, memberId)} />
+        )
       }
     >
       <OfflineBanner query={query} message={canAdd ? t('plan.needsConnection') : undefined} />

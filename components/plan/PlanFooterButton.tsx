@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { detailActionStyle } from '@/components/activities/DetailScreen';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { PlanItem } from '@/services/api/generated';
 import { Button } from '@/shared/components/Button';
@@ -23,23 +22,9 @@ export function PlanFooterButton({ plannedItem, isSaving, isDisabled, onAdd }: P
   const openPlan = useOpenPlan();
 
   if (plannedItem && !isSaving) {
-    return (
-      <Button
-        icon="check"
-        label={t('plan.planned')}
-        style={detailActionStyle}
-        onPress={() => openPlan(plannedItem.date)}
-      />
-    );
+    return <Button icon="check" label={t('plan.planned')} onPress={() => openPlan(plannedItem.date)} />;
   }
   return (
-    <Button
-      icon="plus"
-      label={t('plan.add')}
-      isBusy={isSaving}
-      isDisabled={isDisabled || !isOnline}
-      style={detailActionStyle}
-      onPress={onAdd}
-    />
+    <Button icon="plus" label={t('plan.add')} isBusy={isSaving} isDisabled={isDisabled || !isOnline} onPress={onAdd} />
   );
 }

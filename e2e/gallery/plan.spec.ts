@@ -43,13 +43,6 @@ test('jobs and events', async ({ page, app, backend, createAccount, capture, t }
   await expect(page.getByText('14:30–15:00')).toBeAttached();
   await capture('events', 'content');
 
-  await app.navigate('Activity', { activityId: 'hospital' });
-  await expect(page.getByRole('radio', { name: 'Defne' })).toBeAttached();
-  await capture('job', 'content');
-  await page.getByRole('button', { name: t('plan.add'), exact: true }).click();
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await capture('job', 'reminder-offer');
-  await page.getByRole('button', { name: t('plan.reminders.notNow') }).click();
   await app.navigate('Activity', { activityId: 'withdrawn' });
   await capture('job', 'gone');
 
@@ -59,6 +52,13 @@ test('jobs and events', async ({ page, app, backend, createAccount, capture, t }
   await app.navigate('Event', { eventId: 'withdrawn' });
   await expect(page.getByText(t('activities.events.goneTitle'))).toBeVisible();
   await capture('event', 'gone');
+
+  await app.navigate('Activity', { activityId: 'hospital' });
+  await expect(page.getByRole('radio', { name: 'Defne' })).toBeAttached();
+  await capture('job', 'content');
+  await page.getByRole('button', { name: t('plan.add'), exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('job', 'reminder-offer');
 });
 
 test('my plan', async ({ page, app, backend, createAccount, capture, t }) => {
