@@ -58,5 +58,12 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radii.button },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  segment: { minHeight: 36, paddingHorizontal: 10, alignItems: 'center', justifyContent: 'center', borderRadius: 11 },
+  segment: {
+    minWidth: 66,
+    minHeight: 36,
+    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 11,
+  },
 });
