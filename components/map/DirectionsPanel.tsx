@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
 import { radii, spacing } from '@/constants/theme';
 import type { MapLocation } from '@/helpers/map/locations';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -12,7 +13,6 @@ import { Divider } from '@/shared/components/Divider';
 import { Text } from '@/shared/components/Text';
 
 import { LocationThumbnail } from './LocationRow';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface DirectionsPanelProps {
   destination: MapLocation;
@@ -34,7 +34,7 @@ export function DirectionsPanel({
   const { colors, shadows } = useAppTheme();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <View

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AddToPlanButton } from '@/components/plan/AddToPlanButton';
+import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
 import { spacing } from '@/constants/theme';
 import { getLocationReference, type MapLocation } from '@/helpers/map/locations';
 import { useCurrentMember } from '@/hooks/apis/members/useCurrentMember';
@@ -17,12 +18,11 @@ import { Text } from '@/shared/components/Text';
 
 import { LocationThumbnail, useLocationCaption } from './LocationRow';
 import { getLocationTone } from './locationStyle';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 function LocationSummary({ location }: { location: MapLocation }): ReactElement {
   const { t } = useTranslation();
   const { localize } = useFormatters();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowLayout();
   const { activity } = location;
 
   return (
@@ -56,7 +56,7 @@ export function LocationCard({ location }: { location: MapLocation }): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isParent } = useCurrentMember();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowLayout();
   const { activity } = location;
 
   return (

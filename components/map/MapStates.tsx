@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
 import { radii, spacing } from '@/constants/theme';
 import type { MapLocation } from '@/helpers/map/locations';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -16,7 +17,6 @@ import { Skeleton, SkeletonCards } from '@/shared/components/Skeleton';
 import { Tag } from '@/shared/components/Tag';
 
 import { LocationRow } from './LocationRow';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface MapStateProps {
   header: ReactNode;
@@ -41,7 +41,7 @@ export function MapFallback({ header, query }: MapStateProps): ReactElement {
 export function MapOfflineBanner({ query }: Pick<MapStateProps, 'query'>): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowLayout();
   if (isOnline && !query.isRefetchError) return null;
   return (
     <View style={styles.banner}>

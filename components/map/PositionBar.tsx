@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
 import { sizes, spacing } from '@/constants/theme';
 import { isPositionStale } from '@/helpers/map/positionAge';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -15,7 +16,6 @@ import { PressableScale } from '@/shared/components/PressableScale';
 import { Text } from '@/shared/components/Text';
 
 import { PositionSheet } from './PositionSheet';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { useMapPosition } from './useMapPosition';
 import type { VenueLayout } from './useVenueLayout';
 
@@ -24,7 +24,7 @@ export function PositionBar({ layout }: { layout: VenueLayout }): ReactElement {
   const { localize } = useFormatters();
   const navigation = useNavigation();
   const now = useNow();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowLayout();
   const position = useMapPosition(layout);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
 import { spacing } from '@/constants/theme';
 import { findLocation, getLocationReference, type LocationReference, type MapLocation } from '@/helpers/map/locations';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -20,7 +21,6 @@ import { PositionDot, ZoneLabel } from './MapMarker';
 import { MapSearchSheet } from './MapSearchSheet';
 import { MapFallback, MapOfflineBanner, OutdatedMapList } from './MapStates';
 import { PositionBar } from './PositionBar';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { useMapPosition } from './useMapPosition';
 import { useVenueLayout, type VenueLayout } from './useVenueLayout';
 
@@ -51,7 +51,7 @@ function InteractiveMap({
 }: VenueMapBrowserProps & { layout: VenueLayout; query: QueryResult<unknown> }): ReactElement | null {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowLayout();
   const position = useMapPosition(layout);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [floorChoice, setFloorChoice] = useState<{ floorNumber: number; positionTime?: number } | null>(null);
