@@ -7,7 +7,6 @@ import { spacing } from '@/constants/theme';
 import { formatTimeRange } from '@/helpers/formatting/formatTimeRange';
 import type { TicketGroup } from '@/helpers/tickets/groupTickets';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { Ticket } from '@/services/api/generated';
 import { AvatarStack } from '@/shared/components/Avatar';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -16,7 +15,7 @@ import { Skyline } from '@/shared/components/Illustration';
 import { Text } from '@/shared/components/Text';
 
 interface VisitCardProps {
-  visit: TicketGroup<Ticket>;
+  visit: TicketGroup;
   isToday: boolean;
   hasSkyline: boolean;
 }

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { formatTimeRange } from '@/helpers/formatting/formatTimeRange';
 import type { TicketGroup } from '@/helpers/tickets/groupTickets';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { Ticket } from '@/services/api/generated';
 
 import { TicketStatusTag } from './TicketStatusTag';
 import { VisitRow } from './VisitRow';
 
-export function PastTicketRow({ group }: { group: TicketGroup<Ticket> }): ReactElement {
+export function PastTicketRow({ group }: { group: TicketGroup }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormatters();

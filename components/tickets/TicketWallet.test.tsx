@@ -1,10 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { apiMock } from '@/tests/support/apiMock';
 import { createOrder } from '@/tests/support/createOrder';
 import { createSessionTimes, createTicket } from '@/tests/support/createTicket';
 import { createUser } from '@/tests/support/createUser';
 import { getCurrentRoute, renderScreen } from '@/tests/support/renderApp';
+
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 function renderWallet(tickets, params, options) {
   apiMock.onGet('/tickets').reply(200, { items: tickets });

@@ -7,7 +7,6 @@ import { spacing } from '@/constants/theme';
 import { isSessionToday } from '@/helpers/tickets/groupTickets';
 import { listWalletRows, type WalletRow } from '@/helpers/tickets/listWalletRows';
 import { useGetTicketGroups } from '@/hooks/apis/tickets/useGetTicketGroups';
-import type { Ticket } from '@/services/api/generated';
 import { TabHeader } from '@/shared/components/AppBar';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -22,7 +21,7 @@ import { PastTicketRow } from './PastTicketRow';
 import { UpcomingTicketCard } from './UpcomingTicketCard';
 import { useBuyTicketsAction } from './useBuyTicketsAction';
 
-function WalletItem({ row, now }: { row: WalletRow<Ticket>; now: Date }): ReactElement {
+function WalletItem({ row, now }: { row: WalletRow; now: Date }): ReactElement {
   const { t } = useTranslation();
   const { section, group, isFirst, isLast } = row;
 

@@ -8,7 +8,6 @@ import { formatTimeRange } from '@/helpers/formatting/formatTimeRange';
 import type { TicketGroup } from '@/helpers/tickets/groupTickets';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { Ticket } from '@/services/api/generated';
 import { Button } from '@/shared/components/Button';
 import { Gradient } from '@/shared/components/Gradient';
 import { PressableScale } from '@/shared/components/PressableScale';
@@ -20,7 +19,7 @@ import { Perforation } from './Perforation';
 import { useTicketLabels } from './useTicketLabels';
 
 interface UpcomingTicketCardProps {
-  group: TicketGroup<Ticket>;
+  group: TicketGroup;
   isToday: boolean;
 }
 

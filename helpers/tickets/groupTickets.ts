@@ -1,22 +1,10 @@
 import { toVenueDate } from '@/helpers/dates/venueTime';
+import type { Ticket, TicketStatus } from '@/services/api/generated';
 
-type TicketStatus = 'valid' | 'used' | 'expired' | 'refunded';
-
-interface SessionTimes {
-  date: string;
-  startTime: string;
-  endTime: string;
-  startsAt: string;
-  endsAt: string;
-}
-
-interface GroupableTicket extends SessionTimes {
-  orderId: string;
-  status: TicketStatus;
-}
+type SessionTimes = Pick<Ticket, 'date' | 'startTime' | 'endTime' | 'startsAt' | 'endsAt'>;
 
 /** The tickets of one order, which share a session. */
-export interface TicketGroup<Ticket> {
+export interface TicketGroup {
   orderId: string;
   status: TicketStatus;
   session: SessionTimes;
@@ -31,8 +19,8 @@ function hasEnded(session: SessionTimes, now: Date): boolean {
 }
 
 /** Groups by order, earliest session first. A cached valid ticket expires at `now` without a call to the server. */
-export function groupTickets<Ticket extends GroupableTicket>(tickets: Ticket[], now: Date): TicketGroup<Ticket>[] {
-  const groups = new Map<string, TicketGroup<Ticket>>();
+export function groupTickets(tickets: Ticket[], now: Date): TicketGroup[] {
+  const groups = new Map<string, TicketGroup>();
 
   for (const ticket of tickets) {
     const { orderId } = ticket;
@@ -56,7 +44,7 @@ export function isSessionToday(session: SessionTimes, now: Date): boolean {
 }
 
 /** Today's visits that have not ended, checked in or not. Without any, the next visit. */
-export function getCurrentVisits<Ticket>(groups: TicketGroup<Ticket>[], now: Date): TicketGroup<Ticket>[] {
+export function getCurrentVisits(groups: TicketGroup[], now: Date): TicketGroup[] {
   const visits = groups.filter(({ status, session }) => ['valid', 'used'].includes(status) && !hasEnded(session, now));
   const todaysVisits = visits.filter(({ session }) => isSessionToday(session, now));
   return todaysVisits.length > 0 ? todaysVisits : visits.slice(0, 1);
