@@ -65,7 +65,11 @@ export function DetailScreen(props: DetailScreenProps): ReactElement {
         style={[styles.back, { top: insets.top + spacing.md }]}
       />
       <Screen isFullBleed onRefresh={onRefresh} contentStyle={{ backgroundColor: colors.surface }} footer={footer}>
-        <ZoneScene zoneId={zoneId} height={height * SCENE_HEIGHT_PER_WINDOW_HEIGHT} />
+        <ZoneScene
+          zoneId={zoneId}
+          height={Math.round(height * SCENE_HEIGHT_PER_WINDOW_HEIGHT)}
+          style={{ backgroundColor: skyColor }}
+        />
         <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
           <View style={styles.introduction}>
             <View style={styles.tags}>

@@ -1,4 +1,5 @@
 import { createActivityItem, createEventItem, sortPlanItems } from '@/helpers/plan/planItems';
+import type { VenueMap } from '@/services/api/generated';
 
 import { apiMock } from './apiMock';
 import { createAdult, createChild, createOwner, createWallet } from './createMember';
@@ -14,9 +15,23 @@ export const parade = createEvent('12:00', '12:20', VISIT_DATE);
 const activities = [fireStation, pizzeria];
 const child = createChild({ birthDate: `${Number(VISIT_DATE.slice(0, 4)) - 8}-01-01` });
 
-const venueMap = {
+const venueMap: VenueMap = {
+  version: 1,
   metersPerUnit: 1,
-  amenities: [{ type: 'entrance', nodeId: 'entrance' }],
+  floors: [{ floor: 1, width: 1000, height: 1400 }],
+  zones: [],
+  amenities: [
+    {
+      id: 'entrance',
+      type: 'entrance',
+      name: { tr: 'Giriş', en: 'Entrance' },
+      icon: 'door',
+      nodeId: 'entrance',
+      floor: 1,
+      pinX: 0,
+      pinY: 0,
+    },
+  ],
   floorLinks: [],
   nodes: [
     { id: 'entrance', floor: 1, x: 0, y: 0, edges: activities.map(({ nodeId }) => nodeId) },
