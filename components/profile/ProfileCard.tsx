@@ -34,8 +34,8 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
 
   return (
     <Card padding={spacing.md} style={styles.card}>
-      <View style={styles.row}>
-        <Avatar avatarId={user.avatarId} size={isNarrow ? 44 : 60} />
+      <View style={[styles.row, isNarrow && styles.narrowRow]}>
+        <Avatar avatarId={user.avatarId} size={isNarrow ? 36 : 60} />
         <View style={styles.details}>
           <Text variant={isNarrow ? 'bodyStrong' : 'heading'}>{user.displayName}</Text>
           {!isNarrow && <ContactDetails user={user} />}
@@ -55,5 +55,6 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  narrowRow: { gap: spacing.sm },
   details: { flex: 1 },
 });
