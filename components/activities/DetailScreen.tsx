@@ -56,7 +56,8 @@ export function DetailScreen(props: DetailScreenProps): ReactElement {
   );
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: skyColor }]}>
+    <View style={styles.screen}>
+      <View style={[styles.sky, { height: insets.top, backgroundColor: skyColor }]} />
       {isFocused && <StatusBar style="dark" />}
       <IconButton
         icon="arrow-left"
@@ -65,11 +66,7 @@ export function DetailScreen(props: DetailScreenProps): ReactElement {
         style={[styles.back, { top: insets.top + spacing.md }]}
       />
       <Screen isFullBleed onRefresh={onRefresh} contentStyle={{ backgroundColor: colors.surface }} footer={footer}>
-        <ZoneScene
-          zoneId={zoneId}
-          height={Math.round(height * SCENE_HEIGHT_PER_WINDOW_HEIGHT)}
-          style={{ backgroundColor: skyColor }}
-        />
+        <ZoneScene zoneId={zoneId} height={Math.round(height * SCENE_HEIGHT_PER_WINDOW_HEIGHT)} />
         <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
           <View style={styles.introduction}>
             <View style={styles.tags}>
@@ -101,6 +98,8 @@ export function DetailSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // The overlap hides the seam when the inset is not a whole number of pixels.
+  sky: { marginBottom: -1, zIndex: 1 },
   back: { position: 'absolute', left: spacing.lg, zIndex: 1 },
   sheet: {
     gap: spacing.md,
