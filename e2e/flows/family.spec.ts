@@ -87,3 +87,23 @@ test('Home prompts for the wristband of a checked-in child', async ({ page, app,
   await expect(page.getByRole('button', { name: 'Defne 62 Mino' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Link wristband' })).toHaveCount(0);
 });
+
+test("the phone drops a child's stored history when a parent hides the child", async ({
+  page,
+  app,
+  backend,
+  createAccount,
+}) => {
+  const [parent, guest] = [await createAccount(), await createAccount()];
+  const child = await addChild(backend, parent, { balance: 50 });
+  const member = await addAdult(parent, guest, { canViewChildIds: [child.id] });
+  const readStoredQueries = () => page.evaluate(() => localStorage.getItem('persist:queryCache'));
+  await app.open(guest);
+  await app.navigate('ChildWallet', { memberId: child.id });
+  await expect.poll(readStoredQueries).toContain('transactions');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await parent.api.patch(`/members/${member.id}`, { canViewChildIds: [] });
+
+  await expect.poll(readStoredQueries).not.toContain(child.id);
+});

@@ -70,11 +70,12 @@ test('a new parent goes through a whole visit in Turkish', async ({ page, app, b
     await page.getByRole('tab', { name: 'Harita' }).click();
     await getButton(page, 'İtfaiye').click();
     await getButton(page, 'Yol tarifi').click();
+    await getButton(page, 'Listeden seç').click();
     await page
       .getByRole('dialog')
       .getByRole('button', { name: /^Hastane/ })
       .click();
-    await expect(page.getByText(/Başlangıç: Hastane · yaklaşık \d dk/)).toBeVisible();
+    await expect(page.getByText(/Hastane konumundan yaklaşık \d dk/)).toBeVisible();
     await getButton(page, 'Bitir').click();
   });
 

@@ -16,7 +16,7 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const slugSchema = z.string().regex(/^[a-z0-9][a-z0-9_-]{0,63}$/, 'Expected lower-case letters, digits, - or _');
 
 export const dateSchema = z.iso
-  .date()
+  .date('Expected a calendar date as YYYY-MM-DD')
   .refine((date) => date >= MIN_DATE && date <= MAX_DATE, `Expected a date from ${MIN_DATE} to ${MAX_DATE}`);
 
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time as HH:mm');
@@ -36,7 +36,7 @@ export const personNameSchema = z
   .max(MAX_NAME_LENGTH);
 
 export const liraSchema = z
-  .number()
+  .number('Expected lira as a number such as 1250.50, without quotes')
   .min(0)
   .max(MAX_LIRA)
   .refine((lira) => convertToLira(convertToKurus(lira)) === lira, 'Expected at most two decimals');

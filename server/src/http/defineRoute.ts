@@ -12,11 +12,11 @@ import { readIdempotentRequest, type IdempotencyMode } from './idempotencyHeader
 
 const DEFAULT_BODY_LIMIT = '64kb';
 
-/** With `text`, `request.body` is the unparsed body, as signature checks need it. */
+/** With `jsonText` the body stays unparsed, for a signature check or a schema that parses the JSON itself. */
 const bodyParserFactories = {
   json: (limit: string) => express.json({ limit, type: () => true }),
   form: (limit: string) => express.urlencoded({ limit }),
-  text: (limit: string) => express.text({ limit, type: () => true }),
+  jsonText: (limit: string) => express.text({ limit, type: () => true }),
 };
 
 export interface RouteDescription {

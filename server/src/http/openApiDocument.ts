@@ -8,7 +8,7 @@ import { idempotencyHeaderSchemas } from './idempotencyHeader.js';
 const BODY_CONTENT_TYPES = {
   json: 'application/json',
   form: 'application/x-www-form-urlencoded',
-  text: 'text/plain',
+  jsonText: 'application/json',
 };
 
 const errorSchema = z

@@ -23,7 +23,7 @@ export const catalogVenueRoutes = [
     tag: 'venue',
     access: backOfficeAccess,
     body: catalogTextSchema,
-    bodyFormat: 'text',
+    bodyFormat: 'jsonText',
     bodyLimit: `${MAX_CATALOG_BYTE_COUNT}b`,
     response: { status: 200, schema: importSummarySchema },
     handle: ({ dependencies, body }) => importCatalog(dependencies, body),

@@ -93,7 +93,7 @@ export const paymentRoutes = [
     tag: 'web',
     access: publicAccess,
     body: z.string(),
-    bodyFormat: 'text',
+    bodyFormat: 'jsonText',
     response: { status: 204 },
     errorCodes: ['invalid_signature', 'processor_unavailable'],
     handle: ({ dependencies, body, request }) => handleWebhook(dependencies, body, request.headers),
