@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { spacing } from '@/constants/theme';
 import { useGetActivities } from '@/hooks/apis/activities/useGetActivities';
 import { useFormatters } from '@/hooks/useFormatters';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CatalogCard } from '@/components/activities/CatalogCard';
 import { LocationPortrait } from '@/components/plan/LocationPortrait';
-import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatTimeRange } from '@/helpers/formatting/formatTimeRange';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { VenueEvent } from '@/services/api/generated';

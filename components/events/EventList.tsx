@@ -5,7 +5,7 @@ import { PlanToggle } from '@/components/plan/PlanToggle';
 import { ReminderOfferSheet } from '@/components/plan/ReminderOfferSheet';
 import { useAddToPlan } from '@/components/plan/useAddToPlan';
 import { useDayPlan } from '@/components/plan/useDayPlan';
-import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { usePlanDate } from '@/components/plan/usePlanDate';
 import { useGetEvents } from '@/hooks/apis/events/useGetEvents';
 import { useFormatters } from '@/hooks/useFormatters';

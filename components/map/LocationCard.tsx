@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AddToPlanButton } from '@/components/plan/AddToPlanButton';
-import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { spacing } from '@/constants/theme';
 import { getLocationReference, type MapLocation } from '@/helpers/map/locations';
 import { useCurrentMember } from '@/hooks/apis/members/useCurrentMember';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { radii, spacing } from '@/constants/theme';
 import type { MapLocation } from '@/helpers/map/locations';
 import { useIsOnline } from '@/hooks/useIsOnline';

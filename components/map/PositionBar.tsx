@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { sizes, spacing } from '@/constants/theme';
 import { isPositionStale } from '@/helpers/map/positionAge';
 import { useFormatters } from '@/hooks/useFormatters';

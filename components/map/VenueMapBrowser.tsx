@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
-import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { spacing } from '@/constants/theme';
 import { findLocation, getLocationReference, type LocationReference, type MapLocation } from '@/helpers/map/locations';
 import { useBottomInset } from '@/hooks/useBottomInset';

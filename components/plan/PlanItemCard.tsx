@@ -16,7 +16,7 @@ import { Text } from '@/shared/components/Text';
 
 import { Attendees, useAttendeeNames } from './Attendees';
 import { LocationPortrait } from './LocationPortrait';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useWarningText } from './useWarningText';
 
 const PORTRAIT_SIZE = 56;

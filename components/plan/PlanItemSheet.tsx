@@ -17,7 +17,7 @@ import { Text } from '@/shared/components/Text';
 import { Attendees } from './Attendees';
 import { LocationPortrait } from './LocationPortrait';
 import { PlanItemForm, type PlanItemFormProps } from './PlanItemForm';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useOpenDirections } from './useOpenDirections';
 import { WarningBanner } from './WarningBanner';
 

@@ -16,7 +16,7 @@ import { Attendees } from './Attendees';
 import { LocationPortrait } from './LocationPortrait';
 import { TimelineRow } from './TimelineRow';
 import type { DayPlan } from './useDayPlan';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 const PORTRAIT_SIZE = 56;
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsNarrowLayout } from '@/components/plan/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { spacing } from '@/constants/theme';
 import { formatPhone } from '@/helpers/profile/formatPhone';
 import type { User } from '@/services/api/generated';

@@ -75,7 +75,7 @@ test('a new parent goes through a whole visit in Turkish', async ({ page, app, b
       .getByRole('dialog')
       .getByRole('button', { name: /^Hastane/ })
       .click();
-    await expect(page.getByText(/Hastane konumundan yaklaşık \d dk/)).toBeVisible();
+    await expect(page.getByText(/Hastane konumundan yaklaşık\s\d\sdk/)).toBeVisible();
     await getButton(page, 'Bitir').click();
   });
 
