@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { type ColorPair, type Colors, createTones, darkColors, lightColors, type Tone } from './themeColors';
 
@@ -48,15 +48,17 @@ export interface AppTheme extends MD3Theme {
   shadows: typeof lightShadows;
 }
 
-function createTheme(baseTheme: MD3Theme, colors: Colors, shadows: AppTheme['shadows']): AppTheme {
+/** Both themes start from `DefaultTheme`: importing `MD3DarkTheme` would bundle every Paper component. */
+function createTheme(isDark: boolean, colors: Colors, shadows: AppTheme['shadows']): AppTheme {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: typography.body.fontFamily, fontWeight: 'normal' } }),
-    colors: { ...baseTheme.colors, ...colors, background: colors.backgroundEnd, onBackground: colors.onSurface },
-    tones: createTones(colors, baseTheme.dark),
+    colors: { ...DefaultTheme.colors, ...colors, background: colors.backgroundEnd, onBackground: colors.onSurface },
+    tones: createTones(colors, isDark),
     shadows,
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightColors, lightShadows);
-export const darkTheme = createTheme(MD3DarkTheme, darkColors, darkShadows);
+export const lightTheme = createTheme(false, lightColors, lightShadows);
+export const darkTheme = createTheme(true, darkColors, darkShadows);
