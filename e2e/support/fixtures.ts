@@ -26,6 +26,7 @@ export const test = baseTest.extend<TestFixtures, { previewUrl: string; backend:
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
 
   previewUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
     async ({}, use) => {
       const previewServer = await startPreviewServer();
       await use(`http://127.0.0.1:${previewServer.port}`);
