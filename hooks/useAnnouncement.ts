@@ -1,11 +1,16 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
-/** Makes the screen reader speak `message` whenever it changes. iOS has no live regions. */
+import { announceMessage } from '@/services/announcements';
+
+import { useIsScreenFocused } from './useIsScreenFocused';
+
+/** Makes the screen reader speak `message` whenever it changes on the focused screen. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
+  const isFocused = useIsScreenFocused();
+
   useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+    if (message && isFocused) {
+      announceMessage(message);
     }
-  }, [message]);
+  }, [message, isFocused]);
 }

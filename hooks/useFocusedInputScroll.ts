@@ -1,20 +1,28 @@
 import { type RefObject, useCallback, useEffect, useRef } from 'react';
-import { Keyboard, type ScrollView, type ScrollViewProps, TextInput } from 'react-native';
+import { Keyboard, type ScrollView, TextInput } from 'react-native';
 
-/** Leaves room under the input for its error message and the footer's rounded corners. */
-const INPUT_CLEARANCE = 64;
+/** Leaves room under the input for a two-line error message and the footer's rounded corners. */
+const INPUT_CLEARANCE = 80;
 
-interface FocusedInputScrollProps extends Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'> {
+interface FocusedInputScrollProps {
   ref: RefObject<ScrollView | null>;
+  /** The keyboard has shrunk the view. */
+  onLayout: () => void;
+  /** Bubbles from an input, such as the one that the Next key focuses. */
+  onFocus: () => void;
+  /** An error message has moved the input. */
+  onContentSizeChange: () => void;
 }
 
-/** Returns props for a `ScrollView` that keep the focused input in view when the keyboard shrinks the view. */
+/** Returns props for a `ScrollView` that keep the focused input and its error in view while the keyboard is open. */
 export function useFocusedInputScroll(scrollRef?: RefObject<ScrollView | null>): FocusedInputScrollProps {
   const ownRef = useRef<ScrollView>(null);
   const ref = scrollRef ?? ownRef;
-  const scrollOffset = useRef(0);
 
   const revealFocusedInput = useCallback(() => {
+    if (!Keyboard.isVisible()) {
+      return;
+    }
     const input = TextInput.State.currentlyFocusedInput();
     const viewport = ref.current?.getNativeScrollRef();
     if (!input || !viewport?.contains(input)) {
@@ -22,7 +30,7 @@ export function useFocusedInputScroll(scrollRef?: RefObject<ScrollView | null>):
     }
     const overlap = input.getBoundingClientRect().bottom + INPUT_CLEARANCE - viewport.getBoundingClientRect().bottom;
     if (overlap > 0) {
-      ref.current?.scrollTo({ y: scrollOffset.current + overlap });
+      ref.current?.scrollTo({ y: viewport.scrollTop + overlap });
     }
   }, [ref]);
 
@@ -32,16 +40,5 @@ export function useFocusedInputScroll(scrollRef?: RefObject<ScrollView | null>):
     return () => subscription.remove();
   }, [revealFocusedInput]);
 
-  return {
-    ref,
-    scrollEventThrottle: 100,
-    onLayout: () => {
-      if (Keyboard.isVisible()) {
-        revealFocusedInput();
-      }
-    },
-    onScroll: (event) => {
-      scrollOffset.current = event.nativeEvent.contentOffset.y;
-    },
-  };
+  return { ref, onLayout: revealFocusedInput, onFocus: revealFocusedInput, onContentSizeChange: revealFocusedInput };
 }

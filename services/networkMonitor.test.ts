@@ -1,8 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createDeviceNetworkMonitor } from './networkMonitor';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+  refresh: jest.fn(),
+}));
 
 it('probes the Minikent server on both platforms', () => {
   createDeviceNetworkMonitor('https://api.minikent.test');
@@ -11,6 +16,16 @@ it('probes the Minikent server on both platforms', () => {
     reachabilityUrl: 'https://api.minikent.test/health',
     useNativeReachability: false,
   });
+});
+
+it('reads the connection again on return to the foreground', () => {
+  createDeviceNetworkMonitor('https://api.minikent.test');
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  emitAppState('background');
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 it.each([

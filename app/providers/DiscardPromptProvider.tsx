@@ -1,6 +1,5 @@
 import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { DiscardPromptContext } from '@/hooks/useDiscardConfirmation';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
@@ -9,10 +8,7 @@ export function DiscardPromptProvider({ children }: PropsWithChildren): ReactEle
   const { t } = useTranslation();
   const [prompt, setPrompt] = useState<{ onDiscard: () => void } | null>(null);
 
-  const showPrompt = useCallback((onDiscard: () => void) => {
-    Keyboard.dismiss();
-    setPrompt({ onDiscard });
-  }, []);
+  const showPrompt = useCallback((onDiscard: () => void) => setPrompt({ onDiscard }), []);
 
   return (
     <DiscardPromptContext value={showPrompt}>

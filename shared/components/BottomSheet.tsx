@@ -3,7 +3,16 @@ import Sheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, use, useRef } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,6 +23,8 @@ import type { IllustrationName } from '@/constants/artwork';
 import { durations, radii, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
+import { useModalQueue } from '@/hooks/useModalQueue';
 
 import { Appear } from './Appear';
 import { Illustration } from './Illustration';
@@ -23,6 +34,7 @@ const SLIDE_ANIMATION = { duration: durations.sheet, easing: Easing.out(Easing.c
 /** Leaves taps and sideways swipes to the controls inside the sheet. */
 const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.24;
+const CLOSED_INDEX = -1;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 const DismissContext = createContext<(() => void) | undefined>(undefined);
@@ -70,7 +82,10 @@ export interface BottomSheetProps {
  * It unmounts as soon as `isOpen` is false, because iOS cannot present another modal during a dismissal.
  */
 export function BottomSheet(props: BottomSheetProps): ReactElement | null {
-  return props.isOpen ? <OpenBottomSheet {...props} /> : null;
+  // A link can open another screen, and on iOS the modal would stay above it.
+  const isScreenFocused = useIsScreenFocused();
+  const isPresented = useModalQueue(props.isOpen && isScreenFocused);
+  return isPresented ? <OpenBottomSheet {...props} /> : null;
 }
 
 function OpenBottomSheet({
@@ -86,11 +101,23 @@ function OpenBottomSheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<Sheet>(null);
-  const { ref: scrollRef, onLayout, onScroll } = useFocusedInputScroll();
+  const inputScrollProps = useFocusedInputScroll();
+  const [isClosing, setIsClosing] = useState(false);
+  const finishClosing = useEffectEvent(() => onClose());
   const align = illustration ? 'center' : undefined;
+
+  // The library skips `onClose` when a layout change, such as the keyboard hiding, interrupts the closing animation.
+  // The invisible modal would then block every touch.
+  useEffect(() => {
+    if (isClosing) {
+      const timer = setTimeout(() => finishClosing(), durations.sheet);
+      return () => clearTimeout(timer);
+    }
+  }, [isClosing]);
 
   const dismiss = () => {
     if (isDismissible) {
+      setIsClosing(true);
       sheetRef.current?.close();
     }
   };
@@ -103,6 +130,7 @@ function OpenBottomSheet({
             <Sheet
               ref={sheetRef}
               onClose={onClose}
+              onAnimate={(_fromIndex, toIndex) => setIsClosing(toIndex === CLOSED_INDEX)}
               enablePanDownToClose={isDismissible}
               enableDynamicSizing={!isFullHeight}
               snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
@@ -117,12 +145,7 @@ function OpenBottomSheet({
               backgroundComponent={Background}
               handleComponent={Handle}
             >
-              <BottomSheetScrollView
-                ref={scrollRef}
-                onLayout={onLayout}
-                onScroll={onScroll}
-                keyboardShouldPersistTaps="handled"
-              >
+              <BottomSheetScrollView {...inputScrollProps} keyboardShouldPersistTaps="handled">
                 <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
                   {illustration && (
                     <Appear effect="spring" style={styles.illustration}>

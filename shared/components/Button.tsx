@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Keyboard, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ColorToken, radii, sizes, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -67,12 +67,18 @@ export function Button({
   const { colors } = useAppTheme();
   const { foreground, background, border } = getButtonColors(variant, isDisabled && !isBusy);
 
+  function handlePress(): void {
+    // Android sends no event for a keyboard that stays open, so the next screen would not make room for it.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <PressableScale
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[
         styles.button,
         isCompact && styles.compact,

@@ -74,7 +74,6 @@ export function CodeInput({
           autoFocus={autoFocus}
           inputMode="numeric"
           autoComplete="one-time-code"
-          caretHidden
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
@@ -94,6 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   caret: { width: 2, height: 26 },
-  // iOS ignores touches on a view whose opacity is 0.01 or less.
+  // iOS ignores touches on a view whose opacity is 0.01 or less. `caretHidden` would disable paste on Android.
   input: { opacity: 0.02, color: 'transparent' },
 });

@@ -10,8 +10,10 @@ import { addCalendarMonths, getMonth } from '@/helpers/dates/month';
 import { addCalendarDays } from '@/helpers/dates/venueTime';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { announceMessage } from '@/services/announcements';
 import { playHaptic } from '@/services/haptics';
 
+import { HighlightView } from './HighlightView';
 import { IconButton } from './IconButton';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -68,7 +70,7 @@ function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
       }}
       style={styles.day}
     >
-      <View
+      <HighlightView
         style={[
           styles.dayCircle,
           dateString === calendar.today && { borderWidth: 1.5, borderColor: colors.primary },
@@ -83,7 +85,7 @@ function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
         >
           {date.day}
         </Text>
-      </View>
+      </HighlightView>
     </PressableScale>
   );
 }
@@ -100,13 +102,14 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
   function shiftMonth(monthCount: number): void {
     const nextMonth = addCalendarMonths(month, monthCount);
     setMonth(nextMonth);
+    announceMessage(formatDate(`${nextMonth}-01`, 'month'));
     props.onMonthChange?.(nextMonth);
   }
 
   return (
     <View>
       <View style={styles.header}>
-        <Text role="heading" aria-live="polite" variant="heading" style={styles.title}>
+        <Text role="heading" variant="heading" style={styles.title}>
           {formatDate(`${month}-01`, 'month')}
         </Text>
         <IconButton

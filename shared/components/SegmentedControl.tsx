@@ -5,6 +5,7 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { playHaptic } from '@/services/haptics';
 
+import { HighlightView } from './HighlightView';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
@@ -38,7 +39,7 @@ export function SegmentedControl<Value extends string | number>({
             }}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
+            <HighlightView style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
               <Text
                 variant="smallStrong"
                 color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
@@ -47,7 +48,7 @@ export function SegmentedControl<Value extends string | number>({
               >
                 {option.label}
               </Text>
-            </View>
+            </HighlightView>
           </PressableScale>
         );
       })}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
+import { HighlightView } from './HighlightView';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -40,7 +41,7 @@ export function Stepper({ labels, currentIndex }: StepperProps): ReactElement {
         <View key={label} style={styles.step}>
           <View style={styles.track}>
             {renderConnector(index)}
-            <View style={[styles.halo, index === currentIndex && { backgroundColor: colors.sky }]}>
+            <HighlightView style={[styles.halo, index === currentIndex && { backgroundColor: colors.sky }]}>
               <View
                 style={[
                   styles.circle,
@@ -61,7 +62,7 @@ export function Stepper({ labels, currentIndex }: StepperProps): ReactElement {
                   </Text>
                 )}
               </View>
-            </View>
+            </HighlightView>
             {renderConnector(index + 1)}
           </View>
           <Text

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
+import { HighlightView } from './HighlightView';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -51,9 +52,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             onPress={handlePress}
             style={styles.tab}
           >
-            <View style={[styles.pill, isActive && { backgroundColor: colors.primaryContainer }]}>
+            <HighlightView style={[styles.pill, isActive && { backgroundColor: colors.primaryContainer }]}>
               {icons && <Icon name={isActive ? icons.active : icons.inactive} color={color} />}
-            </View>
+            </HighlightView>
             <Text
               variant={isActive ? 'captionStrong' : 'caption'}
               color={color}

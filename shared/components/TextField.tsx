@@ -86,7 +86,6 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
-  autoFocus?: boolean;
 }
 
 export function SearchField(props: SearchFieldProps): ReactElement {

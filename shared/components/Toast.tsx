@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { type ColorToken, radii, sizes, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { announceMessage } from '@/services/announcements';
 
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -27,7 +28,7 @@ interface ToastOptions {
 /** An open `BottomSheet` covers the toast, so a sheet shows its own errors in a `Banner`. */
 export function showToast(options: ToastOptions): void {
   Toast.show({ type: 'message', props: options });
-  AccessibilityInfo.announceForAccessibility(options.message);
+  announceMessage(options.message);
 }
 
 function ToastMessage({ message, tone = 'success', action }: ToastOptions): ReactElement {
@@ -61,19 +62,28 @@ const toastConfig: ToastConfig = {
 
 /** Mounted once, after the navigator. */
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
+  const tabBarHeight = useSafeAreaInsets().bottom + sizes.tabBar;
+
+  // The library's `avoidKeyboard` works only on iOS, and an edge-to-edge Android window does not resize.
   return (
-    <Toast
-      config={toastConfig}
-      type="message"
-      position="bottom"
-      bottomOffset={insets.bottom + sizes.tabBar + spacing.xl}
-      visibilityTime={TOAST_DURATION_MS}
-    />
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-tabBarHeight} style={styles.host}>
+      <View style={styles.areaAboveKeyboard}>
+        <Toast
+          config={toastConfig}
+          type="message"
+          position="bottom"
+          bottomOffset={tabBarHeight + spacing.xl}
+          avoidKeyboard={false}
+          visibilityTime={TOAST_DURATION_MS}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  host: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  areaAboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { renderComponent } from '@/tests/support/renderApp';
 
@@ -14,6 +15,15 @@ it('ignores a press on a busy button', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Pay' }));
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+it('dismisses the keyboard when a button is pressed', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderComponent(<Button label="Send code" onPress={jest.fn()} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it('accepts a pasted code that contains a space', async () => {
@@ -52,6 +62,14 @@ describe('MonthCalendar', () => {
 
   it('disables an unavailable day', () => {
     expect(screen.getByRole('radio', { name: 'Sunday 20 June' })).toBeDisabled();
+  });
+
+  it('announces the month that it moves to', () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Next month' }));
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith('July 2027', {
+      queue: true,
+    });
   });
 
   it('stops at the month of maxDate', () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+import { AccessibilityInfo, Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
 import type { SafeAreaInsets } from './previewWindow';
 
@@ -35,6 +35,12 @@ export function simulateSafeAreaInsets({ top, right = 0, bottom, left = 0 }: Saf
   const style = document.createElement('style');
   style.textContent = `[style*="safe-area-inset-top"] { padding: ${top}px ${right}px ${bottom}px ${left}px !important }`;
   document.head.append(style);
+}
+
+/** react-native-web has only the function without options. */
+export function simulateAnnouncementOptions(): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions = (message) =>
+    AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** react-native-web derives `AppState` from the document's visibility. */

@@ -6,12 +6,18 @@ import type { Services } from '@/services/services';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createBrowserTokenStorage, popupPaymentBrowser } from './browserServices';
-import { simulateAppState, simulateFontScale, simulateSafeAreaInsets } from './simulateDisplay';
+import {
+  simulateAnnouncementOptions,
+  simulateAppState,
+  simulateFontScale,
+  simulateSafeAreaInsets,
+} from './simulateDisplay';
 
 /** Applies `window.minikentPreview`, publishes `window.minikent` and returns the browser's services. */
 export function startPreview(defaultApiUrl: string): Services {
   const { apiUrl = defaultApiUrl, fontScale = 1, safeAreaInsets, ...deviceOptions } = window.minikentPreview ?? {};
 
+  simulateAnnouncementOptions();
   if (fontScale !== 1) {
     simulateFontScale(fontScale);
   }
