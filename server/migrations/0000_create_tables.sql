@@ -430,6 +430,7 @@ CREATE INDEX "orders_user_id_index" ON "orders" USING btree ("user_id");--> stat
 CREATE INDEX "orders_session_id_index" ON "orders" USING btree ("session_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_one_pending_per_family" ON "orders" USING btree ("family_id") WHERE "orders"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "orders_family_id_failed_at_index" ON "orders" USING btree ("family_id","failed_at") WHERE "orders"."failed_at" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "orders_unstarted_index" ON "orders" USING btree ("failed_at") WHERE "orders"."failed_at" IS NOT NULL AND "orders"."charge_id" IS NULL;--> statement-breakpoint
 CREATE INDEX "orders_expires_at_index" ON "orders" USING btree ("expires_at") WHERE "orders"."status" IN ('draft', 'pending');--> statement-breakpoint
 CREATE INDEX "charges_user_id_index" ON "charges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "charges_next_lookup_at_index" ON "charges" USING btree ("next_lookup_at") WHERE "charges"."next_lookup_at" IS NOT NULL;--> statement-breakpoint

@@ -1,5 +1,7 @@
 import { errorCatalog, type ErrorCode } from './errorCatalog.js';
 
+const MAX_REPORTED_FIELD_COUNT = 50;
+
 export type ErrorDefinitions = Record<string, { status: number; message: string }>;
 
 export interface FieldError {
@@ -22,5 +24,5 @@ export class ApiError extends Error {
 }
 
 export function createValidationError(fields: FieldError[]): ApiError {
-  return new ApiError('validation_failed', { fields });
+  return new ApiError('validation_failed', { fields: fields.slice(0, MAX_REPORTED_FIELD_COUNT) });
 }

@@ -4,7 +4,6 @@ import { familyErrors } from '../modules/family/errors.js';
 import { ordersErrors } from '../modules/orders/errors.js';
 import { paymentsErrors } from '../modules/payments/errors.js';
 import { planErrors } from '../modules/plan/errors.js';
-import { privacyErrors } from '../modules/privacy/errors.js';
 import { profileErrors } from '../modules/profile/errors.js';
 import { purchasesErrors } from '../modules/purchases/errors.js';
 import { sessionsErrors } from '../modules/sessions/errors.js';
@@ -28,7 +27,6 @@ export const errorCatalog = {
   ...commonErrors,
   ...authErrors,
   ...profileErrors,
-  ...privacyErrors,
   ...familyErrors,
   ...walletsErrors,
   ...catalogErrors,

@@ -1,7 +1,5 @@
 import { createValidationError, type FieldError } from './ApiError.js';
 
-const MAX_REPORTED_FIELD_COUNT = 50;
-
 export function checkField(isValid: boolean, path: string, message: string): FieldError[] {
   return isValid ? [] : [{ path, message }];
 }
@@ -27,5 +25,5 @@ export function checkUniqueIds(listPath: string, entries: { id: string }[]): Fie
 }
 
 export function assertNoFieldErrors(errors: FieldError[]): void {
-  if (errors.length > 0) throw createValidationError(errors.slice(0, MAX_REPORTED_FIELD_COUNT));
+  if (errors.length > 0) throw createValidationError(errors);
 }

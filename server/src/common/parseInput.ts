@@ -1,8 +1,6 @@
 import type { z } from 'zod';
 import { createValidationError, type FieldError } from './ApiError.js';
 
-const MAX_REPORTED_FIELD_COUNT = 50;
-
 /** PostgreSQL rejects NUL, and a lone surrogate has no UTF-8 encoding. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
 
@@ -23,8 +21,6 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
     ? findUnstorableText(result.data, [])
     : result.error.issues.map((issue) => ({ path: issue.path.join('.'), message: issue.message }));
 
-  if (!result.success || fields.length > 0) {
-    throw createValidationError(fields.slice(0, MAX_REPORTED_FIELD_COUNT));
-  }
+  if (!result.success || fields.length > 0) throw createValidationError(fields);
   return result.data;
 }

@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay } from 'date-fns/constants';
 import { LOCALES, localize, type Language } from './localization.js';
 
-export const VENUE_TIME_ZONE = 'Europe/Istanbul';
+const VENUE_TIME_ZONE = 'Europe/Istanbul';
 
 const longDateFormats = localize(
   (language) => new Intl.DateTimeFormat(LOCALES[language], { dateStyle: 'full', timeZone: 'UTC' }),

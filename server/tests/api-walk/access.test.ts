@@ -1,6 +1,6 @@
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { API_KEY_SCOPES } from '../../src/modules/api-keys/tables.js';
-import { expectSuccess, inviteUser } from '../privacy/activeFamily.js';
+import { expectSuccess, inviteUser } from '../support/activeFamily.js';
 import { signUpUser } from '../support/accounts.js';
 import { VISIT_DATE } from '../support/catalog.js';
 import { setUpTestServer } from '../support/testServer.js';

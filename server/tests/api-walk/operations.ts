@@ -81,11 +81,11 @@ export const OPERATION_CASES = {
   getOrder: ['parentResource', ({ order }) => ({ params: order })],
   payOrder: ['parentResource', ({ pendingOrder }) => ({ params: pendingOrder, body: {} })],
   cancelOrder: ['parentResource', ({ pendingOrder }) => ({ params: pendingOrder })],
-  listPaymentMethods: ['anyParent'],
+  listPaymentMethods: ['anyUser'],
   createCardVerification: ['anyParent'],
   getCardVerification: ['parentResource', ({ cardVerification }) => ({ params: cardVerification })],
   setDefaultPaymentMethod: ['parentResource', ({ owner }) => ({ params: owner.card })],
-  deletePaymentMethod: ['parentResource', ({ owner }) => ({ params: owner.card })],
+  deletePaymentMethod: ['hiddenResource', ({ owner }) => ({ params: owner.card })],
 
   listMembers: ['anyUser'],
   createMember: ['anyParent', () => ({ body: { name: 'Ada', birthDate: '2020-01-01' } })],

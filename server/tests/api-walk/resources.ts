@@ -1,4 +1,4 @@
-import { createActiveFamily, expectSuccess } from '../privacy/activeFamily.js';
+import { createActiveFamily, expectSuccess } from '../support/activeFamily.js';
 import { createEmailAddress, requestCode } from '../support/accounts.js';
 import { importTestCatalog } from '../support/catalog.js';
 import { getQrPayload } from '../support/purchases.js';

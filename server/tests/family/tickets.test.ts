@@ -1,7 +1,17 @@
+import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { orders } from '../../src/modules/orders/tables.js';
 import { createSession, importTestCatalog } from '../support/catalog.js';
 import { createChild } from '../support/families.js';
-import { createBuyer, createHostedFormOrder, createPaidOrder, listOrderTickets } from '../support/payments.js';
+import {
+  createBuyer,
+  createDraftOrder,
+  createHostedFormOrder,
+  createPaidOrder,
+  getTakenSeatCount,
+  listOrderTickets,
+  submitHostedForm,
+} from '../support/payments.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createAdult, createOwner } from '../support/users.js';
 
@@ -48,6 +58,40 @@ describe('the departure of an adult', () => {
   });
 });
 
+describe('the departure of a parent during a payment', () => {
+  async function createPendingOrder(payerName) {
+    const owner = await createOwner(server);
+    const parents = { owner, secondParent: await createAdult(server, owner.familyId, { role: 'owner' }) };
+    return { ...parents, order: await createHostedFormOrder(parents[payerName], (await createSession(server)).id) };
+  }
+
+  it('releases the seats of their order', async () => {
+    const { owner, secondParent, order } = await createPendingOrder('secondParent');
+
+    await owner.delete(`/members/${secondParent.memberId}`);
+
+    expect(await getTakenSeatCount(server, order.sessionId)).toBe(0);
+  });
+
+  it('refunds their later payment', async () => {
+    const { secondParent, order } = await createPendingOrder('secondParent');
+    await secondParent.delete(`/members/${secondParent.memberId}`);
+
+    await submitHostedForm(order.paymentUrl);
+    await server.runQueuedJobs();
+
+    expect(server.processor.listPayments(order.paymentRef)).toMatchObject([{ refundCount: 1 }]);
+  });
+
+  it("keeps another parent's order pending", async () => {
+    const { owner, secondParent, order } = await createPendingOrder('owner');
+
+    await owner.delete(`/members/${secondParent.memberId}`);
+
+    expect((await owner.get(`/orders/${order.id}`)).body.status).toBe('pending');
+  });
+});
+
 it("keeps a removed child's ticket valid", async () => {
   const owner = await createBuyer(server);
   const child = await createChild(server, owner.familyId);
@@ -73,6 +117,15 @@ describe('joining another family', () => {
     await createOrder(buyer, session.id);
 
     expect((await joinOtherFamily(buyer)).body.code).toBe('family_has_tickets');
+  });
+
+  it('cancels the drafts of the former family, so that no payment can start', async () => {
+    const buyer = await createBuyer(server);
+    const { id } = await createDraftOrder(buyer, session.id);
+
+    await joinOtherFamily(buyer);
+
+    expect(await server.database.select().from(orders).where(eq(orders.id, id))).toMatchObject([{ status: 'failed' }]);
   });
 
   it('is allowed once the tickets have expired, and keeps the saved card', async () => {

@@ -8,7 +8,7 @@ import {
   submitHostedForm,
 } from '../support/payments.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createOwner, createUser } from '../support/users.js';
+import { createAdult, createOwner, createUser } from '../support/users.js';
 
 const server = setUpTestServer();
 beforeAll(() => importTestCatalog(server));
@@ -125,6 +125,16 @@ describe('removing a card', () => {
 
     expect(await listCards(buyer)).toEqual([]);
     expect(server.processor.findCard(buyer.card.token)).toBeNull();
+  });
+
+  it('is open to an adult who saved the card before joining the family', async () => {
+    const adult = await createAdult(server, (await createBuyer(server)).familyId);
+    const card = await createSavedCard(server, adult);
+    expect(await listCards(adult)).toMatchObject([{ id: card.id }]);
+
+    await adult.delete(`/payment-methods/${card.id}`);
+
+    expect(await listCards(adult)).toEqual([]);
   });
 
   it('is not undone by a repeated webhook', async () => {

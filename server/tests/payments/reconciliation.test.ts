@@ -119,3 +119,38 @@ describe('a charge', () => {
     expect(await listReviews(order)).toMatchObject([{ type: 'charge' }]);
   });
 });
+
+describe('a slow processor', () => {
+  async function createDueCharges(count) {
+    const session = await createSession(server);
+    const chargeIds = [];
+    while (chargeIds.length < count) {
+      chargeIds.push((await createHostedFormOrder(await createBuyer(server), session.id)).paymentRef);
+    }
+    server.clock.advance({ minutes: 1 });
+    return chargeIds;
+  }
+
+  /** Each lookup takes 10 seconds on the test clock. Returns the charge ids that the run looked up. */
+  async function reconcileSlowly() {
+    const chargeIds = [];
+    async function listPayments(chargeId) {
+      chargeIds.push(chargeId);
+      server.clock.advance({ seconds: 10 });
+      return [];
+    }
+    const paymentProcessor = { ...server.dependencies.paymentProcessor, listPayments };
+    await reconciliationJob.run({ ...server.dependencies, paymentProcessor });
+    return chargeIds;
+  }
+
+  it('ends a run at its time limit, and the next run starts with the charges that were left', async () => {
+    const chargeIds = await createDueCharges(8);
+
+    const firstRunIds = await reconcileSlowly();
+    const secondRunIds = await reconcileSlowly();
+
+    expect(firstRunIds).toHaveLength(5);
+    expect([...firstRunIds, ...secondRunIds]).toEqual(expect.arrayContaining(chargeIds));
+  });
+});

@@ -202,6 +202,17 @@ describe('access', () => {
 
     expect(await listRefIds(owner)).toEqual(['pizzeria']);
   });
+
+  it('answers an edit from before the removal of a child with a version conflict', async () => {
+    const { owner, children } = await createFamily(server);
+    const items = [{ ...FIRE_STATION, memberId: children[0].id }];
+    const { body: plan } = await savePlan(owner, items);
+    await owner.delete(`/members/${children[0].id}`);
+
+    const response = await owner.put(`/plan?date=${plan.date}`, { version: plan.version, items });
+
+    expect(response.body.code).toBe('plan_version_conflict');
+  });
 });
 
 describe('catalog changes', () => {

@@ -1,14 +1,24 @@
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { runTransaction } from '../../src/db/database.js';
 import { orders } from '../../src/modules/orders/tables.js';
+import { saveCard } from '../../src/modules/payments/paymentMethods.js';
 import { purgeErasureRecordsJob } from '../../src/modules/privacy/purgeErasureRecordsJob.js';
 import { erasureRecords } from '../../src/modules/privacy/tables.js';
 import { createWrongCode, PASSWORD, requestCode, signUpUser } from '../support/accounts.js';
 import { createSession, importTestCatalog } from '../support/catalog.js';
-import { createPaidOrder, createSavedCard, getTakenSeatCount, submitHostedForm } from '../support/payments.js';
+import {
+  createDraftOrder,
+  createHostedFormOrder,
+  createPaidOrder,
+  createSavedCard,
+  getTakenSeatCount,
+  submitHostedForm,
+} from '../support/payments.js';
+import { listBlockedProcessIds } from '../support/locks.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createVenueClient } from '../support/users.js';
-import { createActiveFamily, expectSuccess, inviteUser } from './activeFamily.js';
+import { createActiveFamily, expectSuccess, inviteUser } from '../support/activeFamily.js';
 import { findStoredValues } from './databaseSearch.js';
 
 const server = setUpTestServer();
@@ -92,6 +102,31 @@ describe("the account owner's deletion", () => {
     expect(server.processor.findCard(owner.card.token)).toBeNull();
   });
 
+  it('removes a card at the processor that is saved during the deletion', async () => {
+    const user = await signUpUser(server);
+    const card = server.processor.storeCard();
+    let deletion;
+
+    await runTransaction(server.database, async (transaction) => {
+      await saveCard(transaction, user.id, card, server.clock.now());
+      deletion = deleteAccount(user);
+      await expect.poll(() => listBlockedProcessIds(server)).toHaveLength(1);
+    });
+    await deletion;
+    await server.runQueuedJobs();
+
+    expect(server.processor.findCard(card.token)).toBeNull();
+  });
+
+  it('cancels the drafts, so that no payment can start', async () => {
+    const owner = await signUpUser(server);
+    const draft = await createDraftOrder(owner, (await createSession(server)).id);
+
+    await deleteAccount(owner);
+
+    expect(await readOrder(draft.id)).toMatchObject({ status: 'failed' });
+  });
+
   it('refunds a hosted form that is paid afterwards', async () => {
     const { owner, pendingOrder } = await createActiveFamily(server, catalog);
     await deleteAccount(owner);
@@ -142,6 +177,16 @@ describe("another member's deletion", () => {
 
     expect((await owner.get('/members')).body.items).toHaveLength(1);
     expect((await owner.get('/tickets')).body.items.map(({ status }) => status)).toEqual(['valid', 'valid']);
+  });
+
+  it("releases the seats of the member's pending order", async () => {
+    const { secondParent } = await createFamilyWithSecondParentOrder();
+    const session = await createSession(server);
+    await createHostedFormOrder(secondParent, session.id);
+
+    await deleteAccount(secondParent);
+
+    expect(await getTakenSeatCount(server, session.id)).toBe(0);
   });
 
   it("leaves none of the member's personal values", async () => {

@@ -2,7 +2,7 @@ import { beforeAll, expect, it } from 'vitest';
 import { signUpUser } from '../support/accounts.js';
 import { importTestCatalog } from '../support/catalog.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createActiveFamily, expectSuccess } from './activeFamily.js';
+import { createActiveFamily, expectSuccess } from '../support/activeFamily.js';
 import { listTables } from './databaseSearch.js';
 
 /** Where the rows of each table with personal data appear in the export. */
@@ -75,7 +75,8 @@ it('has no secret', async () => {
 
   const json = JSON.stringify(await exportData(owner));
 
-  const secrets = ['argon2', owner.token, owner.card.token, order.tickets[1].qrPayload];
+  const [invite] = (await owner.get('/invites')).body.items;
+  const secrets = ['argon2', owner.token, owner.card.token, order.tickets[1].qrPayload, invite.code];
   expect(secrets.filter((secret) => json.includes(secret))).toEqual([]);
 });
 

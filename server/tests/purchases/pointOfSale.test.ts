@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { runTransaction } from '../../src/db/database.js';
 import { chargeSavedCard } from '../../src/modules/payments/chargeSavedCard.js';
+import { lookUpCharge } from '../../src/modules/payments/lookUpCharge.js';
 import { reconciliationJob } from '../../src/modules/payments/reconciliation.js';
 import { paymentMethods } from '../../src/modules/payments/tables.js';
 import { authorizePurchase } from '../../src/modules/purchases/authorizePurchase.js';
@@ -118,7 +119,7 @@ describe('processor faults', () => {
 
   it('declines a charge whose answer is lost, and refunds it instead of resending it', async () => {
     const { owner, pointOfSale } = await createPayingFamily(server);
-    server.processor.webhooks.mode = 'drop';
+    server.processor.webhooks.mode = 'dropped';
     server.processor.scriptFault('charge-card', '502_after');
     const { body } = await pointOfSale.charge(owner, 10);
 
@@ -154,6 +155,19 @@ describe('processor faults', () => {
     await server.runQueuedJobs();
 
     expect(await listProcessorPayments(server, purchaseId)).toMatchObject([{ refundCount: 1 }]);
+  });
+
+  it('does not capture a payment that an instance with a later clock has refunded', async () => {
+    const { owner } = await createPayingFamily(server);
+    const { purchaseId, charge, card } = await authorizeOnly(owner);
+    server.processor.webhooks.mode = 'dropped';
+    server.clock.advance({ seconds: 10 });
+    await chargeSavedCard(server.dependencies, charge, card);
+
+    server.clock.advance({ seconds: -1 });
+    await lookUpCharge(server.dependencies, charge);
+
+    expect(await getPurchaseRow(server, purchaseId)).toMatchObject({ status: 'declined' });
   });
 });
 

@@ -161,6 +161,19 @@ describe('the visit reminder', () => {
     expect(reminders).toEqual([]);
   });
 
+  it('is sent again on the date that the session was moved to', async () => {
+    const { buyer, session } = await setUpTicket();
+    server.clock.set('2027-06-12T05:00:00Z');
+    await visitReminderJob.run(server.dependencies);
+    await (await createVenueClient(server)).patch(`/venue/sessions/${session.id}`, { date: '2027-06-13' });
+
+    server.clock.set('2027-06-13T05:00:00Z');
+    await visitReminderJob.run(server.dependencies);
+
+    const { body } = await buyer.get('/notifications');
+    expect(body.items.filter(({ title }) => title === 'Today is Minikent day!')).toHaveLength(2);
+  });
+
   it('reaches the family once on the morning', async () => {
     const { order, reminders } = await listRemindersAfterRuns(['2027-06-12T05:00:00Z', '2027-06-12T06:00:00Z']);
 

@@ -5,12 +5,7 @@ import { instant } from '../../db/columns.js';
 export const ADULT_AVATAR_IDS = ['adult-1', 'adult-2', 'adult-3'] as const;
 
 /** The optional consents. Each is a column of `users`. */
-export const CONSENT_CHOICES = [
-  'reminderAlertsEnabled',
-  'eventAlertsEnabled',
-  'marketingConsent',
-  'trackingConsent',
-] as const;
+const CONSENT_CHOICES = ['reminderAlertsEnabled', 'eventAlertsEnabled', 'marketingConsent', 'trackingConsent'] as const;
 export const CONSENT_PURPOSES = ['termsAccepted', ...CONSENT_CHOICES] as const;
 
 export const users = pgTable('users', {

@@ -6,7 +6,7 @@ import { runTransaction, type Transaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { UserCaller } from '../auth/authenticateUser.js';
 import { publishUpdate } from '../live-updates/liveUpdate.js';
-import { hasValidTicketsOrPendingOrder } from '../orders/familyOrders.js';
+import { cancelDraftOrders, hasValidTicketsOrPendingOrder } from '../orders/familyOrders.js';
 import { lockUserMembership } from './ensureFamily.js';
 import { INVITE_ATTEMPT_LIMIT } from './limits.js';
 import { getMember } from './readMembers.js';
@@ -42,6 +42,7 @@ async function deleteEmptyFamily(transaction: Transaction, familyId: string, use
     .from(members)
     .where(eq(members.familyId, familyId));
   if (familyMembers.some((member) => member.userId !== userId)) throw new ApiError('family_has_other_members');
+  await cancelDraftOrders(transaction, familyId, now);
   if (await hasValidTicketsOrPendingOrder(transaction, familyId, now)) throw new ApiError('family_has_tickets');
 
   await transaction.delete(families).where(eq(families.id, familyId));

@@ -1,6 +1,7 @@
 import { and, arrayContains, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.js';
 import { publishUpdate } from '../live-updates/liveUpdate.js';
+import { incrementPlanVersions } from '../plan/incrementPlanVersions.js';
 import { publishChildUpdate } from './publishChildUpdate.js';
 import { invites, members } from './tables.js';
 
@@ -18,6 +19,7 @@ async function removeChildFromPermissions(transaction: Transaction, familyId: st
  * cascade from the row. The caller holds the family lock.
  */
 export async function deleteMember(transaction: Transaction, memberId: string): Promise<void> {
+  await incrementPlanVersions(transaction, memberId);
   const [member] = await transaction.delete(members).where(eq(members.id, memberId)).returning();
   if (!member) return;
 

@@ -2,18 +2,13 @@ import { eq } from 'drizzle-orm';
 import { ApiError } from '../../common/ApiError.js';
 import { getFirstRow, type Transaction } from '../../db/database.js';
 import type { UserCaller } from '../auth/authenticateUser.js';
-import { users } from '../auth/tables.js';
+import { lockUser } from '../profile/lockUser.js';
 import { membershipColumns, type Membership } from './access.js';
 import { families, members } from './tables.js';
 
 /** Serializes the writes that give a user a family, and returns the membership as it is under that lock. */
 export async function lockUserMembership(transaction: Transaction, userId: string): Promise<Membership | null> {
-  const [user] = await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
-  if (!user) throw new ApiError('unauthorized');
+  await lockUser(transaction, userId);
 
   const [membership] = await transaction.select(membershipColumns).from(members).where(eq(members.userId, userId));
   return membership ?? null;

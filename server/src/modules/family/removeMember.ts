@@ -4,6 +4,7 @@ import { runTransaction } from '../../db/database.js';
 import type { DatabaseDependencies } from '../../dependencies.js';
 import type { UserCaller } from '../auth/authenticateUser.js';
 import { notifyFamily, notifyUser } from '../notifications/notifyUsers.js';
+import { cancelPendingOrderOfPayer } from '../orders/familyOrders.js';
 import { rotateTicketSecrets } from '../tickets/familyTickets.js';
 import { transferWholeBalance } from '../wallets/transfers.js';
 import { deleteMember } from './deleteMember.js';
@@ -43,5 +44,6 @@ export async function removeMember(
       await notifyFamily(transaction, familyId, createMemberRemovedMessage(memberId, replacedTicketCount), now);
       await notifyUser(transaction, userId, createRemovedFromFamilyMessage(memberId), now);
     }
+    if (userId) await cancelPendingOrderOfPayer(transaction, userId, now);
   });
 }

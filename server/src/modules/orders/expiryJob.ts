@@ -3,7 +3,7 @@ import { runTransaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { EVERY_MINUTE, type Job } from '../../jobs/defineJob.js';
 import { lookUpCharge } from '../payments/lookUpCharge.js';
-import { processInBatches } from '../payments/processInBatches.js';
+import { MAX_ROWS_PER_RUN, processInBatches } from '../payments/processInBatches.js';
 import { charges, type Charge } from '../payments/tables.js';
 import { failDraftOrders, failPendingOrder } from './failOrder.js';
 import { orders } from './tables.js';
@@ -20,7 +20,7 @@ export const orderExpiryJob: Job = {
   name: 'expire_orders',
   schedule: EVERY_MINUTE,
   async run(dependencies) {
-    const { clock, database, logger } = dependencies;
+    const { clock, database } = dependencies;
     const isExpired = lte(orders.expiresAt, clock.now());
     await failDraftOrders(database, isExpired, 'order_expired', clock.now());
 
@@ -28,8 +28,10 @@ export const orderExpiryJob: Job = {
       .select({ charge: charges })
       .from(orders)
       .innerJoin(charges, eq(charges.id, orders.chargeId))
-      .where(and(eq(orders.status, 'pending'), isExpired));
+      .where(and(eq(orders.status, 'pending'), isExpired))
+      .orderBy(orders.expiresAt)
+      .limit(MAX_ROWS_PER_RUN);
     const expiredCharges = rows.map((row) => row.charge);
-    await processInBatches(logger, expiredCharges, (charge) => expireReservation(dependencies, charge));
+    await processInBatches(dependencies, expiredCharges, (charge) => expireReservation(dependencies, charge));
   },
 };

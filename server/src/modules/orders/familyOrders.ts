@@ -3,7 +3,7 @@ import type { Database, Transaction } from '../../db/database.js';
 import { sessions } from '../sessions/tables.js';
 import { countValidTickets } from '../tickets/familyTickets.js';
 import { tickets } from '../tickets/tables.js';
-import { failPendingOrder } from './failOrder.js';
+import { failDraftOrders, failPendingOrder } from './failOrder.js';
 import { refundPaidOrder } from './refundOrder.js';
 import { releaseSeats } from './seats.js';
 import { orders } from './tables.js';
@@ -16,6 +16,19 @@ export async function hasValidTicketsOrPendingOrder(database: Database, familyId
   return pendingOrderCount > 0 || (await countValidTickets(database, familyId, now)) > 0;
 }
 
+/** Call it before checking the orders of a family that is being deleted: no payment can start after it. */
+export async function cancelDraftOrders(transaction: Transaction, familyId: string, now: Date): Promise<void> {
+  await failDraftOrders(transaction, eq(orders.familyId, familyId), 'cancelled', now);
+}
+
+/**
+ * For a parent who leaves the family, whose open payment would buy tickets that they can no longer see. It locks the
+ * session, so commit soon after it.
+ */
+export async function cancelPendingOrderOfPayer(transaction: Transaction, userId: string, now: Date): Promise<void> {
+  await failPendingOrder(transaction, eq(orders.userId, userId), 'cancelled', now);
+}
+
 async function voidUnusedTickets(transaction: Transaction, order: { id: string; sessionId: string }): Promise<void> {
   const voidedTickets = await transaction
     .update(tickets)
@@ -26,7 +39,7 @@ async function voidUnusedTickets(transaction: Transaction, order: { id: string; 
 }
 
 /**
- * Call it before deleting a family with its owner. It fails the pending order, refunds the unused orders that another
+ * Call it before deleting a family with its owner. It fails the unpaid orders, refunds the unused orders that another
  * parent paid for, and voids the remaining unused tickets. It locks sessions, so commit soon after it.
  */
 export async function closeFamilyOrders(
@@ -34,6 +47,7 @@ export async function closeFamilyOrders(
   { familyId, ownerUserId }: { familyId: string; ownerUserId: string },
   now: Date,
 ): Promise<void> {
+  await cancelDraftOrders(transaction, familyId, now);
   // The back office's free text can name a person.
   await transaction
     .update(orders)

@@ -94,7 +94,7 @@ export const orderSchema = z
     lines: z.array(lineSchema),
     totalTRY: z.number(),
     status: z.enum(ORDER_STATUSES).meta({ id: 'OrderStatus' }),
-    failureReason: z.enum(ORDER_FAILURE_REASONS).meta({ id: 'OrderFailureReason' }).nullable(),
+    failureReason: z.enum(ORDER_FAILURE_REASONS).nullable(),
     paymentUrl: z.string().nullable().meta({ description: 'The open hosted form; given to the payer only' }),
     paymentRef: z.string().nullable(),
     card: cardSchema.nullable(),

@@ -76,6 +76,9 @@ export const orders = pgTable(
     index()
       .on(table.familyId, table.failedAt)
       .where(sql`${table.failedAt} IS NOT NULL`),
+    index('orders_unstarted_index')
+      .on(table.failedAt)
+      .where(sql`${table.failedAt} IS NOT NULL AND ${table.chargeId} IS NULL`),
     index()
       .on(table.expiresAt)
       .where(sql`${table.status} IN ('draft', 'pending')`),

@@ -6,6 +6,7 @@ import { definePreparedQuery } from '../../db/preparedQuery.js';
 import type { DatabaseDependencies } from '../../dependencies.js';
 import type { ProcessorCard } from '../../integrations/payments/PaymentProcessor.js';
 import { defineQueuedJob } from '../../jobs/defineJob.js';
+import { users } from '../auth/tables.js';
 import { members } from '../family/tables.js';
 import { publishUpdate } from '../live-updates/liveUpdate.js';
 import type { PaymentMethod } from './schemas.js';
@@ -125,5 +126,7 @@ export function deletePaymentMethod(
 
 /** Call it before deleting the user: the cascade alone would leave the cards at the processor. */
 export async function deleteUserCards(transaction: Transaction, userId: string): Promise<void> {
+  // FOR UPDATE waits for a card that is being saved, and blocks the foreign key check of a later one.
+  await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('update');
   await deleteCards(transaction, userId);
 }

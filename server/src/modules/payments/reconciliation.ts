@@ -1,37 +1,32 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
-import { and, eq, inArray, isNotNull, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { EVERY_MINUTE, type Job } from '../../jobs/defineJob.js';
 import { lookUpCharge } from './lookUpCharge.js';
-import { processInBatches } from './processInBatches.js';
+import { MAX_ROWS_PER_RUN, processInBatches } from './processInBatches.js';
 import { attemptRefund } from './refunds.js';
 import { charges, refunds, type Charge } from './tables.js';
 
 const REVIEW_AFTER_HOURS = 24;
 const MIN_LOOKUP_INTERVAL_SECONDS = 30;
-const MAX_ROWS_PER_RUN = 1000;
 
-/** Moving `nextLookupAt` keeps an overlapping run off these rows. The interval grows with the charge's age. */
-function claimDueCharges(database: Database, now: Date): Promise<Charge[]> {
-  const dueChargeIds = database
-    .select({ id: charges.id })
-    .from(charges)
-    .where(lte(charges.nextLookupAt, now))
-    .orderBy(charges.nextLookupAt)
-    .limit(MAX_ROWS_PER_RUN)
-    .for('no key update', { skipLocked: true });
+/** Moving `nextLookupAt` keeps an overlapping run off the charge. The interval grows with the charge's age. */
+async function claimDueCharge(database: Database, chargeId: string, now: Date): Promise<Charge | undefined> {
   const backoffTime = sql`${now}::timestamptz + (${now}::timestamptz - ${charges.createdAt}) / 4`;
-
-  return database
+  const [charge] = await database
     .update(charges)
     .set({ nextLookupAt: sql`greatest(${addSeconds(now, MIN_LOOKUP_INTERVAL_SECONDS)}, ${backoffTime})` })
-    .where(inArray(charges.id, dueChargeIds))
+    .where(and(eq(charges.id, chargeId), lte(charges.nextLookupAt, now)))
     .returning();
+  return charge;
 }
 
-async function reconcileCharge(dependencies: Dependencies, charge: Charge): Promise<void> {
+async function reconcileCharge(dependencies: Dependencies, chargeId: string): Promise<void> {
+  const charge = await claimDueCharge(dependencies.database, chargeId, dependencies.clock.now());
+  if (!charge) return;
+
   await lookUpCharge(dependencies, charge);
   if (charge.createdAt > subHours(dependencies.clock.now(), REVIEW_AFTER_HOURS)) return;
 
@@ -57,9 +52,14 @@ export const reconciliationJob: Job = {
   name: 'reconcile_payments',
   schedule: EVERY_MINUTE,
   async run(dependencies) {
-    const { clock, database, logger } = dependencies;
-    const dueCharges = await claimDueCharges(database, clock.now());
-    await processInBatches(logger, dueCharges, (charge) => reconcileCharge(dependencies, charge));
+    const { clock, database } = dependencies;
+    const dueCharges = await database
+      .select({ id: charges.id })
+      .from(charges)
+      .where(lte(charges.nextLookupAt, clock.now()))
+      .orderBy(charges.nextLookupAt)
+      .limit(MAX_ROWS_PER_RUN);
+    await processInBatches(dependencies, dueCharges, ({ id }) => reconcileCharge(dependencies, id));
 
     const dueRefunds = await database
       .select({ id: refunds.id, createdAt: refunds.createdAt })
@@ -67,6 +67,6 @@ export const reconciliationJob: Job = {
       .where(and(eq(refunds.status, 'pending'), lte(refunds.nextAttemptAt, clock.now())))
       .orderBy(refunds.nextAttemptAt)
       .limit(MAX_ROWS_PER_RUN);
-    await processInBatches(logger, dueRefunds, (refund) => reconcileRefund(dependencies, refund));
+    await processInBatches(dependencies, dueRefunds, (refund) => reconcileRefund(dependencies, refund));
   },
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idParamsSchema } from '../../common/schemas.js';
-import { parentAccess, publicAccess } from '../../http/access.js';
+import { parentAccess, publicAccess, userAccess } from '../../http/access.js';
 import { defineRoute } from '../../http/defineRoute.js';
 import { createCardVerification, getCardVerification } from './cardVerification.js';
 import { deletePaymentMethod, listPaymentMethods, setDefaultPaymentMethod } from './paymentMethods.js';
@@ -17,7 +17,7 @@ export const paymentRoutes = [
     path: '/payment-methods',
     summary: "List the caller's saved cards, the default first",
     tag: 'app',
-    access: parentAccess,
+    access: userAccess,
     response: { status: 200, schema: paymentMethodListSchema },
     handle: async ({ dependencies, caller }) => ({
       items: await listPaymentMethods(dependencies.database, caller.userId),
@@ -64,7 +64,7 @@ export const paymentRoutes = [
     path: '/payment-methods/:id',
     summary: 'Remove a saved card, also at the processor',
     tag: 'app',
-    access: parentAccess,
+    access: userAccess,
     params: idParamsSchema,
     response: { status: 204 },
     errorCodes: ['not_found'],

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { createListSchema, idSchema, instantSchema } from '../../common/schemas.js';
 
-export const cardSchema = z
-  .object({ brand: z.string().meta({ description: 'A display name, such as Visa' }), last4: z.string() })
-  .meta({ id: 'Card' });
+/** Has no component id: OpenAPI 3.0 cannot make a `$ref` nullable, and most uses of this schema are. */
+export const cardSchema = z.object({
+  brand: z.string().meta({ description: 'A display name, such as Visa' }),
+  last4: z.string(),
+});
 
 const paymentMethodSchema = z
   .object({

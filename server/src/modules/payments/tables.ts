@@ -5,7 +5,7 @@ import { DECLINE_REASONS } from '../../integrations/payments/PaymentProcessor.js
 import { users } from '../auth/tables.js';
 
 export const CHARGE_FAILURE_REASONS = [...DECLINE_REASONS, 'processor_unavailable', 'payment_expired'] as const;
-export const REFUND_STATUSES = ['pending', 'succeeded', 'needs_review'] as const;
+const REFUND_STATUSES = ['pending', 'succeeded', 'needs_review'] as const;
 
 export type ChargeFailureReason = (typeof CHARGE_FAILURE_REASONS)[number];
 

@@ -14,10 +14,10 @@ import { getPlan } from './readPlans.js';
 import type { Plan, PlanItemInput, SavePlanRequest } from './schemas.js';
 import { planItems, plans } from './tables.js';
 
-export const MAX_PLAN_DAYS_AHEAD = 366;
+const MAX_PLAN_DAYS_AHEAD = 366;
 
 /** Over all of a family's plans from today on, which the app reads in one response. */
-export const MAX_UPCOMING_ITEM_COUNT = 600;
+const MAX_UPCOMING_ITEM_COUNT = 600;
 
 async function lockAssignedChildren(transaction: Transaction, familyId: string, items: PlanItemInput[]): Promise<void> {
   const memberIds = [...new Set(items.flatMap(({ memberId }) => memberId ?? []))];

@@ -9,7 +9,7 @@ import {
   timeSchema,
 } from '../../common/schemas.js';
 
-export const MAX_PLAN_ITEM_COUNT = 200;
+const MAX_PLAN_ITEM_COUNT = 200;
 
 const MAX_VERSION = 1_000_000_000;
 

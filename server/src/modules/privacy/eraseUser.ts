@@ -5,7 +5,7 @@ import { users } from '../auth/tables.js';
 import { deleteMember } from '../family/deleteMember.js';
 import { families, members } from '../family/tables.js';
 import { emailJob } from '../notifications/emailJob.js';
-import { closeFamilyOrders } from '../orders/familyOrders.js';
+import { cancelPendingOrderOfPayer, closeFamilyOrders } from '../orders/familyOrders.js';
 import { orders } from '../orders/tables.js';
 import { deleteUserCards } from '../payments/paymentMethods.js';
 import { familyDeletedEmail } from './emails.js';
@@ -47,6 +47,7 @@ async function leaveOrCloseFamily(transaction: Transaction, userId: string, now:
   if (family.ownerUserId === userId) return closeFamily(transaction, family.id, userId, now);
 
   await deleteMember(transaction, family.memberId);
+  await cancelPendingOrderOfPayer(transaction, userId, now);
   return ACCOUNT_ONLY;
 }
 

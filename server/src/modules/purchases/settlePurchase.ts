@@ -51,9 +51,14 @@ export function createTimedOutFilter(now: Date): SQL {
 
 export const purchaseChargeOwner: ChargeOwner = {
   async acceptPayment(transaction, charge, now) {
-    const filter = and(eq(purchases.chargeId, charge.id), isAuthorized, not(createTimedOutFilter(now)));
+    const isThisPurchase = eq(purchases.chargeId, charge.id);
+    const filter = and(isThisPurchase, isAuthorized, not(createTimedOutFilter(now)));
     const capturedRows = await changePurchaseStatus(transaction, filter, { status: 'captured' });
-    return capturedRows.length > 0;
+    if (capturedRows.length > 0) return true;
+
+    // This payment will be refunded, so a concurrent settlement with an earlier `now` must not capture the purchase.
+    await declineUnresolvedPurchases(transaction, isThisPurchase);
+    return false;
   },
   async rejectPayment(transaction, charge, reason) {
     await changePurchaseStatus(transaction, and(eq(purchases.chargeId, charge.id), isAuthorized), {

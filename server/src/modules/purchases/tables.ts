@@ -71,4 +71,3 @@ export const purchases = pgTable(
 );
 
 export type PurchaseRow = typeof purchases.$inferSelect;
-export type PurchaseDeclineReason = (typeof PURCHASE_DECLINE_REASONS)[number];

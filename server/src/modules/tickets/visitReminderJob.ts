@@ -11,6 +11,7 @@ const FIRST_REMINDER_TIME = '08:00';
 function createVisitMessage(visit: {
   orderId: string;
   sessionId: string;
+  date: string;
   startTime: string;
   endTime: string;
 }): Message {
@@ -23,7 +24,7 @@ function createVisitMessage(visit: {
       en: `We look forward to seeing you at the ${times} session. Your tickets are ready and work offline.`,
     },
     link: `tickets/${visit.orderId}`,
-    deduplicationKey: `visit:${visit.sessionId}`,
+    deduplicationKey: `visit:${visit.sessionId}:${visit.date}`,
   };
 }
 
@@ -40,6 +41,7 @@ export const visitReminderJob: Job = {
         orderId: orders.id,
         familyId: orders.familyId,
         sessionId: sessions.id,
+        date: sessions.date,
         startTime: sessions.startTime,
         endTime: sessions.endTime,
       })

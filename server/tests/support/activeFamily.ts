@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { generateTypedCode } from '../../src/common/secrets.js';
-import { signUpUser } from '../support/accounts.js';
-import { createSession, VISIT_DATE } from '../support/catalog.js';
-import { createHostedFormOrder, createPaidOrder, createSavedCard } from '../support/payments.js';
-import type { TestServer } from '../support/testServer.js';
-import { createVenueClient } from '../support/users.js';
+import { signUpUser } from './accounts.js';
+import { createSession, VISIT_DATE } from './catalog.js';
+import { createHostedFormOrder, createPaidOrder, createSavedCard } from './payments.js';
+import type { TestServer } from './testServer.js';
+import { createVenueClient } from './users.js';
 
 export async function expectSuccess(responsePromise) {
   const response = await responsePromise;

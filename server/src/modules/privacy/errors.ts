@@ -1,3 +1,0 @@
-import type { ErrorDefinitions } from '../../common/ApiError.js';
-
-export const privacyErrors = {} satisfies ErrorDefinitions;
