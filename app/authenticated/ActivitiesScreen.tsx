@@ -17,7 +17,12 @@ export function ActivitiesScreen({ route, navigation }: ScreenProps<'Activities'
     }
   }, [date, dispatch, navigation]);
 
+  // `planItemId` belongs to the plan of `date`, so it waits until the store holds that date.
   return (
-    <ActivitiesTab segment={segment} planItemId={planItemId} onChange={(changes) => navigation.setParams(changes)} />
+    <ActivitiesTab
+      segment={segment}
+      planItemId={date ? undefined : planItemId}
+      onChange={(changes) => navigation.setParams(changes)}
+    />
   );
 }

@@ -92,7 +92,18 @@ describe('the reminder offer', () => {
     await pressButton('Turn on reminders');
     await pressButton('Open alarm settings');
 
-    expect(reminderScheduler.exactAlarmSettingsOpenCount).toBe(1);
+    await waitFor(() => expect(reminderScheduler.exactAlarmSettingsOpenCount).toBe(1));
+  });
+
+  it('explains the manual steps when the alarm settings do not open', async () => {
+    const { reminderScheduler } = await addFirstJob();
+    reminderScheduler.needsExactAlarmPermission = true;
+    jest.spyOn(reminderScheduler, 'openExactAlarmSettings').mockRejectedValue(new Error('No activity found'));
+
+    await pressButton('Turn on reminders');
+    await pressButton('Open alarm settings');
+
+    expect(await screen.findByText(/^We couldn’t open that page/)).toBeOnTheScreen();
   });
 
   it('leads to the system settings when the permission is denied for good', async () => {

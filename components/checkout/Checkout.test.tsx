@@ -1,10 +1,13 @@
+import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '@/app/navigation/navigationRef';
 import { apiMock } from '@/tests/support/apiMock';
 import { createOrder } from '@/tests/support/createOrder';
 import { getCurrentRoute, renderApp, renderScreen, stopAppAfterPersisting } from '@/tests/support/renderApp';
 
 const VISA = { id: 'card-1', brand: 'Visa', last4: '4242', isDefault: true };
+const CHILD_TICKET_TYPE = { id: 'child', kind: 'child', name: { en: 'Child' }, priceTRY: 850, minAge: 4, maxAge: 14 };
 const PAYMENT_URL = 'https://processor.test/forms/1';
 
 let serverOrders;
@@ -90,6 +93,43 @@ it('retries a declined payment as a new order with the same lines', async () => 
   ]);
 });
 
+it('sends one payment request for a double tap', async () => {
+  mockPayment({ status: 'paid' });
+  await renderScreen('Checkout', { orderId: 'order-1' });
+  const payButton = await screen.findByRole('button', { name: 'Pay ₺1,250.00' });
+
+  await act(async () => {
+    fireEvent.press(payButton);
+    fireEvent.press(payButton);
+  });
+
+  await expectTicketsTab('order-1');
+  expect(listPaymentRequests()).toHaveLength(1);
+});
+
+it('asks again instead of charging when the price changed before a retry', async () => {
+  serverOrders['order-1'] = createOrder({ status: 'failed', failureReason: 'card_declined', card: VISA });
+  serverOrders['order-2'] = createOrder({ id: 'order-2', totalTRY: 1400 });
+  apiMock.onPost('/orders').reply(201, serverOrders['order-2']);
+  await renderScreen('Checkout', { orderId: 'order-1' });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText(/^Ticket prices have changed/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pay ₺1,400.00' })).toBeEnabled();
+  expect(listPaymentRequests()).toEqual([]);
+});
+
+it('says so when the card form does not open', async () => {
+  serverOrders['order-1'] = createOrder({ status: 'pending', paymentUrl: PAYMENT_URL });
+  const { services } = await renderScreen('Checkout', { orderId: 'order-1' });
+  jest.spyOn(services.paymentBrowser, 'open').mockRejectedValue(new Error('No browser is installed'));
+
+  await pressButton('Open the payment page');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/try again/);
+});
+
 it('does not charge the saved card when another card was declined', async () => {
   serverOrders['order-1'] = createOrder({
     status: 'failed',
@@ -139,6 +179,19 @@ it('resumes an unresolved payment after a restart', async () => {
   await renderApp({ services });
 
   expect(await screen.findByText('Checking your payment')).toBeOnTheScreen();
+});
+
+it('tells a parent who left checkout that the payment went through', async () => {
+  mockPayment({ status: 'pending' });
+  apiMock.onGet('/ticket-types').reply(200, { items: [CHILD_TICKET_TYPE] });
+  apiMock.onGet('/members').reply(200, { items: [] });
+  await openCheckoutAndPay();
+  await screen.findByText('Checking your payment');
+  serverOrders['order-1'] = createOrder({ status: 'paid' });
+
+  act(() => navigationRef.dispatch(StackActions.replace('TicketShop')));
+
+  expect(await screen.findByText('Your last payment went through. Your tickets are ready.')).toBeOnTheScreen();
 });
 
 it('disables paying offline', async () => {

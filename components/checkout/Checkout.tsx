@@ -37,7 +37,7 @@ export function Checkout({ orderId, onOrderChange, onChangeTickets, onPaid }: Ch
   useOrderSettlement(payment.isBusy ? undefined : order, onPaid);
 
   if (order && !payment.isBusy && (order.status === 'pending' || payment.isResultUnknown)) {
-    return <PendingPayment order={order} onOpenCardForm={payment.openCardForm} />;
+    return <PendingPayment order={order} error={payment.error} onOpenCardForm={payment.openCardForm} />;
   }
   if (!order || !paymentMethodsQuery.data) {
     return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Order } from '@/services/api/generated';
 import { Card } from '@/shared/components/Card';
 import { Divider } from '@/shared/components/Divider';
@@ -19,15 +20,16 @@ interface OrderSummaryProps {
 export function OrderSummary({ order, action }: OrderSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatMoney, localize } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const { date, startTime, endTime } = order.session;
 
   return (
     <Card padding={0}>
-      <Skyline />
+      {!isNarrow && <Skyline />}
       <View style={styles.body}>
         <View style={styles.row}>
           <View accessible style={styles.label}>
-            <Text variant="heading">{formatDate(date, 'long')}</Text>
+            <Text variant={isNarrow ? 'bodyStrong' : 'heading'}>{formatDate(date, 'long')}</Text>
             <Text variant="small" color="onSurfaceVariant">
               {t('shop.checkout.session', { startTime, endTime })}
             </Text>

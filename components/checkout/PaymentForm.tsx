@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Order, PaymentMethod } from '@/services/api/generated';
 import { AppBar } from '@/shared/components/AppBar';
@@ -44,6 +45,7 @@ export function PaymentForm({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowLayout();
   const [choice, setChoice] = useState<{ paymentMethodId: string | undefined }>();
   const [dismissedOrderId, setDismissedOrderId] = useState<string>();
 
@@ -68,16 +70,24 @@ export function PaymentForm({
     onOrderChange(orderId);
   }
 
+  const securityNote = <Note icon="shield-check-outline" text={t('shop.checkout.security')} isCaption />;
+
+  function renderFooterNotice(): ReactElement | null {
+    if (payment.error !== undefined && !hasNewFailure) {
+      return <PaymentErrorBanner error={payment.error} onOpenOrder={openOrder} onChooseSession={onChangeTickets} />;
+    }
+    if (payment.hasTotalChanged) {
+      return <Banner tone="warning" message={t('shop.checkout.totalChanged')} />;
+    }
+    return isNarrow ? null : securityNote;
+  }
+
   return (
     <Screen
       header={<AppBar title={t('shop.checkout.title')} />}
       footer={
         <>
-          {payment.error !== undefined && !hasNewFailure ? (
-            <PaymentErrorBanner error={payment.error} onOpenOrder={openOrder} onChooseSession={onChangeTickets} />
-          ) : (
-            <Note icon="shield-check-outline" text={t('shop.checkout.security')} isCaption />
-          )}
+          {renderFooterNotice()}
           <Button
             label={t('shop.checkout.pay', { amount: formatMoney(order.totalTRY) })}
             icon="lock-outline"
@@ -111,6 +121,7 @@ export function PaymentForm({
         onSelect={(paymentMethodId) => setChoice({ paymentMethodId })}
       />
       <EntryGrantBanner order={order} />
+      {isNarrow && securityNote}
       {hasNewFailure && (
         <PaymentFailedSheet
           order={order}

@@ -11,6 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Order } from '@/services/api/generated';
 import { AppBar } from '@/shared/components/AppBar';
+import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -22,11 +23,13 @@ import { showToast } from '@/shared/components/Toast';
 
 interface PendingPaymentProps {
   order: Order;
+  /** Why the card form did not open. */
+  error: unknown;
   onOpenCardForm: (paymentUrl: string) => void;
 }
 
 /** An order whose result is not known yet. It offers no way to pay again, so it cannot cause a second charge. */
-export function PendingPayment({ order, onOpenCardForm }: PendingPaymentProps): ReactElement {
+export function PendingPayment({ order, error, onOpenCardForm }: PendingPaymentProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatDate, formatMoney, formatTime } = useFormatters();
@@ -51,6 +54,7 @@ export function PendingPayment({ order, onOpenCardForm }: PendingPaymentProps): 
       footer={
         paymentUrl && (
           <>
+            {error !== undefined && <Banner tone="error" message={getErrorMessage(error)} />}
             <Button
               label={t('shop.pending.openForm')}
               icon="lock-outline"

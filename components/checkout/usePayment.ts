@@ -1,5 +1,5 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { copyOrderLines } from '@/helpers/ticket-shop/orderLines';
 import { useCreateOrder } from '@/hooks/apis/orders/useCreateOrder';
@@ -20,6 +20,8 @@ export interface Payment {
   isBusy: boolean;
   /** True from a payment request without an answer until the server reports the order's status. */
   isResultUnknown: boolean;
+  /** True when a retry stopped before the charge, because the new order's total differs from the confirmed one. */
+  hasTotalChanged: boolean;
   error: unknown;
   clearError: () => void;
   /** An undefined `paymentMethodId` opens the processor's card form. */
@@ -35,6 +37,9 @@ export function usePayment(orderId: string, onOrderChange: (orderId: string) => 
   const createOrder = useCreateOrder();
   const payOrder = usePayOrder();
   const [isBusy, setIsBusy] = useState(false);
+  // A second press can arrive before `isBusy` has disabled the button.
+  const isStepRunningRef = useRef(false);
+  const [hasTotalChanged, setHasTotalChanged] = useState(false);
   const [failure, setFailure] = useState<{ error: unknown; occurredAt: number }>();
 
   const hasNoAnswer = payOrder.isError && !isClientError(payOrder.error);
@@ -47,7 +52,12 @@ export function usePayment(orderId: string, onOrderChange: (orderId: string) => 
 
   /** After an error the order is read again, because the server may have applied the request. */
   async function runPaymentStep(step: () => Promise<void>): Promise<void> {
+    if (isStepRunningRef.current) {
+      return;
+    }
+    isStepRunningRef.current = true;
     setIsBusy(true);
+    setHasTotalChanged(false);
     setFailure(undefined);
     try {
       await step();
@@ -59,6 +69,7 @@ export function usePayment(orderId: string, onOrderChange: (orderId: string) => 
         await refetch;
       }
     } finally {
+      isStepRunningRef.current = false;
       setIsBusy(false);
     }
   }
@@ -68,20 +79,25 @@ export function usePayment(orderId: string, onOrderChange: (orderId: string) => 
     await queryClient.invalidateQueries({ queryKey: ['orders'] });
   }
 
-  async function getPayableOrderId(order: Order): Promise<string> {
+  async function getPayableOrder(order: Order): Promise<Order> {
     if (order.status === 'draft' && Date.parse(order.expiresAt) > Date.now()) {
-      return order.id;
+      return order;
     }
     const copy = await createOrder.mutateAsync({ sessionId: order.sessionId, lines: copyOrderLines(order.lines) });
     onOrderChange(copy.id);
-    return copy.id;
+    return copy;
   }
 
   async function submitPayment(order: Order, paymentMethodId: string | undefined): Promise<void> {
     payOrder.reset();
-    const payableOrderId = await getPayableOrderId(order);
-    dispatch(paymentStarted(payableOrderId));
-    const { paymentUrl } = await payOrder.mutateAsync({ orderId: payableOrderId, paymentMethodId });
+    const payableOrder = await getPayableOrder(order);
+    if (payableOrder.totalTRY !== order.totalTRY) {
+      playHaptic('warning');
+      setHasTotalChanged(true);
+      return;
+    }
+    dispatch(paymentStarted(payableOrder.id));
+    const { paymentUrl } = await payOrder.mutateAsync({ orderId: payableOrder.id, paymentMethodId });
     if (paymentUrl) {
       await showCardForm(paymentUrl);
     }
@@ -91,6 +107,7 @@ export function usePayment(orderId: string, onOrderChange: (orderId: string) => 
     orderQuery,
     isBusy,
     isResultUnknown: isUnknownAt(orderQuery.dataUpdatedAt),
+    hasTotalChanged,
     // Once the order has left `draft`, its status explains a failed payment request.
     error: payOrder.isError && orderQuery.data?.status !== 'draft' ? undefined : failure?.error,
     clearError: () => setFailure(undefined),

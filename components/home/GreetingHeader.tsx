@@ -7,6 +7,7 @@ import { InboxButton } from '@/components/inbox/InboxButton';
 import { sizes, spacing } from '@/constants/theme';
 import { getDayPeriod } from '@/helpers/dates/dayPeriod';
 import { useGetMe } from '@/hooks/apis/me/useGetMe';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useNow } from '@/hooks/useNow';
 import { Avatar } from '@/shared/components/Avatar';
 import { PressableScale } from '@/shared/components/PressableScale';
@@ -15,6 +16,7 @@ import { Text } from '@/shared/components/Text';
 export function GreetingHeader({ subtitle }: { subtitle: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const { data: user } = useGetMe();
   const greeting = t(`home.greeting.${getDayPeriod(useNow())}`);
   const firstName = user?.displayName.split(' ')[0];
@@ -22,7 +24,13 @@ export function GreetingHeader({ subtitle }: { subtitle: string }): ReactElement
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
-        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.1} style={styles.greeting}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.1}
+          style={isNarrow ? styles.narrowGreeting : styles.greeting}
+        >
           {firstName ? `${greeting}, ${firstName}` : greeting}
         </Text>
         <Text variant="small" color="onSurfaceVariant" maxFontSizeMultiplier={1.2}>
@@ -50,4 +58,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   greeting: { fontSize: 22, lineHeight: 28 },
+  narrowGreeting: { fontSize: 18, lineHeight: 24 },
 });

@@ -11,6 +11,7 @@ import { toVenueDate } from '@/helpers/dates/venueTime';
 import { getCurrentVisits, isSessionToday } from '@/helpers/tickets/groupTickets';
 import { useGetTicketGroups } from '@/hooks/apis/tickets/useGetTicketGroups';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { QueryContent } from '@/shared/components/QueryContent';
 import { Screen } from '@/shared/components/Screen';
 import { Skeleton, SkeletonCards } from '@/shared/components/Skeleton';
@@ -33,6 +34,7 @@ export function Home(): ReactElement {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { formatDate } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const { query, groups, now } = useGetTicketGroups();
   const visits = getCurrentVisits(groups, now);
   const isVisitDay = visits.some(({ session }) => isSessionToday(session, now));
@@ -42,7 +44,10 @@ export function Home(): ReactElement {
       return t('home.welcome');
     }
     const today = formatDate(toVenueDate(now), 'long');
-    return isVisitDay ? `${today} · ${t('home.visitDay')}` : today;
+    if (!isVisitDay) {
+      return today;
+    }
+    return isNarrow ? t('home.visitDay') : `${today} · ${t('home.visitDay')}`;
   }
 
   return (

@@ -57,6 +57,17 @@ describe('directions', () => {
     expect(screen.getByText('Where are you now?')).toBeOnTheScreen();
   });
 
+  it('keeps the step-free switch mounted when it changes the route', async () => {
+    await storePosition('door-ferry-pier');
+    await renderDirections('door-vet-clinic');
+    const stepFreeSwitch = screen.getByRole('switch', { name: 'Step-free route' });
+
+    fireEvent.press(stepFreeSwitch);
+
+    expect(screen.getByText('Take the lift to floor 1')).toBeOnTheScreen();
+    expect(stepFreeSwitch).toBeOnTheScreen();
+  });
+
   it('says so when the position is the destination', async () => {
     await storePosition('door-vet-clinic');
     await renderDirections('door-vet-clinic');

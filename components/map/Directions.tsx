@@ -80,7 +80,6 @@ function RoutePlanner({ layout, destination, title }: RoutePlannerProps): ReactE
     <>
       {origin && route && !hasArrived ? (
         <RouteGuide
-          key={`${origin.node.id}:${destination.nodeId}:${isStepFree}`}
           layout={layout}
           route={route}
           origin={origin}

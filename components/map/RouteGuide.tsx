@@ -32,6 +32,12 @@ interface RouteGuideProps {
   onPickPosition: () => void;
 }
 
+interface RouteView {
+  route: Route;
+  floorNumber: number;
+  step?: RouteStep;
+}
+
 /** Draws one floor of the route at a time. Pressing a step moves the map to it. */
 export function RouteGuide({
   layout,
@@ -46,8 +52,10 @@ export function RouteGuide({
   const { localize } = useFormatters();
   const navigation = useNavigation();
   const recordPosition = useRecordPosition();
-  const [view, setView] = useState<{ floorNumber: number; step?: RouteStep }>({ floorNumber: origin.node.floor });
+  const [chosenView, setChosenView] = useState<RouteView>();
 
+  // A new route resets the view without a remount, which would move a screen reader's focus off the step-free switch.
+  const view: RouteView = chosenView?.route === route ? chosenView : { route, floorNumber: origin.node.floor };
   const { floorNumber } = view;
   const steps = useMemo(() => createRouteSteps(layout, route), [layout, route]);
   const legs = useMemo(() => route.legs.filter((leg) => leg.floor === floorNumber), [route, floorNumber]);
@@ -69,7 +77,7 @@ export function RouteGuide({
 
   function showStep(step: RouteStep): void {
     playHaptic('selection');
-    setView({ floorNumber: step.floor, step: step === view.step ? undefined : step });
+    setChosenView({ route, floorNumber: step.floor, step: step === view.step ? undefined : step });
   }
 
   function confirmArrival(): void {
@@ -100,7 +108,7 @@ export function RouteGuide({
     <FloorSwitch
       floorNumbers={floorNumbers}
       value={floorNumber}
-      onChange={(value) => setView({ floorNumber: value })}
+      onChange={(value) => setChosenView({ route, floorNumber: value })}
     />
   );
 

@@ -6,7 +6,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { durations, sizes } from '@/constants/theme';
 import { getDropIndex, getRowOffset, type Drag } from '@/helpers/plan/dragGeometry';
-import { playHaptic } from '@/services/haptics';
 import { Icon } from '@/shared/components/Icon';
 
 const DRAGGED_SCALE = 1.03;
@@ -20,30 +19,31 @@ interface DraggableRowProps {
   /** Shared by all rows. Null while none is dragged. */
   drag: SharedValue<Drag | null>;
   onHeightChange: (height: number) => void;
+  onDragStart: () => void;
+  /** `targetIndex` equals `index` when the drag was cancelled. */
   onDrop: (targetIndex: number) => void;
   /** Receives the handle, to place it inside the row. */
   children: (dragHandle: ReactElement) => ReactNode;
 }
 
 export function DraggableRow(props: DraggableRowProps): ReactElement {
-  const { index, rowHeights, drag, onHeightChange, onDrop, children } = props;
-
-  function finishDrag(targetIndex: number): void {
-    if (targetIndex !== index) {
-      onDrop(targetIndex);
-    }
-    drag.set(null);
-  }
+  const { index, rowHeights, drag, onHeightChange, onDragStart, onDrop, children } = props;
 
   const pan = Gesture.Pan()
     .activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => {
       drag.set({ sourceIndex: index, translationY: 0 });
-      scheduleOnRN(playHaptic, 'impact');
+      scheduleOnRN(onDragStart);
     })
-    .onUpdate(({ translationY }) => drag.set({ sourceIndex: index, translationY }))
-    .onEnd(({ translationY }, isCompleted) => {
-      scheduleOnRN(finishDrag, isCompleted ? getDropIndex(rowHeights, { sourceIndex: index, translationY }) : index);
+    .onChange(({ changeY }) => {
+      const currentDrag = drag.get();
+      if (currentDrag) {
+        drag.set({ sourceIndex: currentDrag.sourceIndex, translationY: currentDrag.translationY + changeY });
+      }
+    })
+    .onEnd((_event, isCompleted) => {
+      const currentDrag = drag.get();
+      scheduleOnRN(onDrop, isCompleted && currentDrag ? getDropIndex(rowHeights, currentDrag) : index);
     });
 
   const rowStyle = useAnimatedStyle(() => {

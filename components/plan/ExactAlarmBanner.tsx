@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,16 +9,27 @@ import { Banner } from '@/shared/components/Banner';
 export function ExactAlarmBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { reminderScheduler } = useServices();
+  const openSettings = useMutation({ mutationFn: () => reminderScheduler.openExactAlarmSettings() });
 
   if (!reminderScheduler.needsExactAlarmPermission) {
     return null;
+  }
+  if (openSettings.isError) {
+    return (
+      <Banner
+        tone="warning"
+        icon="alarm"
+        title={t('plan.exactAlarm.title')}
+        message={t('plan.exactAlarm.manualSteps')}
+      />
+    );
   }
   return (
     <Banner
       icon="alarm"
       title={t('plan.exactAlarm.title')}
       message={t('plan.exactAlarm.body')}
-      action={{ label: t('plan.exactAlarm.action'), onPress: () => void reminderScheduler.openExactAlarmSettings() }}
+      action={{ label: t('plan.exactAlarm.action'), onPress: () => openSettings.mutate() }}
     />
   );
 }

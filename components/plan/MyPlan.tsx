@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { reorderPlanItems } from '@/helpers/plan/reorderPlanItems';
@@ -9,6 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { playHaptic } from '@/services/haptics';
+import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Note } from '@/shared/components/Note';
@@ -17,6 +18,7 @@ import { useContentPadding } from '@/shared/components/ScreenFrame';
 import { SkeletonCards } from '@/shared/components/Skeleton';
 import { showToast } from '@/shared/components/Toast';
 
+import { DragScrollView } from './DragScrollView';
 import { PlanHeader } from './PlanHeader';
 import { PlanItemSheet } from './PlanItemSheet';
 import { PlanTimeline } from './PlanTimeline';
@@ -44,12 +46,20 @@ export function MyPlan({ openItemId, onOpenItem, onBrowseJobs }: MyPlanProps): R
   const isPast = date < today;
   const isEditable = plan.isParent && !isPast;
   const readOnlyReason = isPast ? t('plan.pastDay') : t('plan.parentsOnly');
+  // The stored plan can predate the item, so only a fresh plan proves that it is gone.
+  const isPlanFresh = plan.query.isSuccess && !plan.query.isFetching;
+  const isOpenItemGone = openItemId !== undefined && isPlanFresh && !plan.items.some(({ id }) => id === openItemId);
   const planMyDayAction = {
     label: t('plan.myDay.title'),
     icon: 'auto-fix',
     isDisabled: !isOnline,
     onPress: () => navigation.navigate('PlanMyDay', { date }),
   } as const;
+
+  function showDate(nextDate: string): void {
+    onOpenItem(undefined);
+    selectDate(nextDate);
+  }
 
   function moveItem(sourceIndex: number, targetIndex: number): void {
     const reorderedItems = reorderPlanItems(plan.items, { ...plan, sourceIndex, targetIndex });
@@ -91,13 +101,14 @@ export function MyPlan({ openItemId, onOpenItem, onBrowseJobs }: MyPlanProps): R
 
   // A dragged row must be drawn over its neighbours, which the cells of a virtualized list prevent.
   return (
-    <ScrollView
+    <DragScrollView
       key={date}
       tabIndex={0}
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, padding]}
     >
-      <PlanHeader date={date} isPast={isPast} onSelectDate={selectDate} onAdd={isEditable ? onBrowseJobs : undefined} />
+      <PlanHeader date={date} isPast={isPast} onSelectDate={showDate} onAdd={isEditable ? onBrowseJobs : undefined} />
+      {isOpenItemGone && <Banner message={t('plan.itemGone')} />}
       <QueryContent
         query={plan.query}
         skeleton={<SkeletonCards thumbnailSize={56} />}
@@ -132,7 +143,7 @@ export function MyPlan({ openItemId, onOpenItem, onBrowseJobs }: MyPlanProps): R
           onMoveItem={moveItem}
         />
       )}
-    </ScrollView>
+    </DragScrollView>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -6,8 +6,10 @@ import type { Drag } from '@/helpers/plan/dragGeometry';
 import { findActivity } from '@/helpers/plan/planItems';
 import { findWarnings } from '@/helpers/plan/warnings';
 import type { PlanItem } from '@/services/api/generated';
+import { playHaptic } from '@/services/haptics';
 
 import { DraggableRow } from './DraggableRow';
+import { AutoScroller } from './DragScrollView';
 import { PlanItemCard } from './PlanItemCard';
 import { TimelineRow } from './TimelineRow';
 import type { DayPlan } from './useDayPlan';
@@ -25,9 +27,29 @@ export function PlanTimeline({ plan, isPast, isEditable, onOpenItem, onMoveItem 
   const drag = useSharedValue<Drag | null>(null);
   const [heightsById, setHeightsById] = useState<Record<string, number>>({});
   const rowHeights = items.map(({ id }) => heightsById[id] ?? 0);
+  const [listTop, setListTop] = useState(0);
+  const itemOrder = items.map(({ id }) => id).join();
+  const [itemOrderAtDragStart, setItemOrderAtDragStart] = useState<string>();
+  // A drag holds indexes, so it is cancelled when another parent's edit changes the rows.
+  const isDragging = itemOrderAtDragStart === itemOrder;
+  useEffect(() => drag.set(null), [drag, itemOrder]);
+
+  function startDrag(): void {
+    playHaptic('impact');
+    setItemOrderAtDragStart(itemOrder);
+  }
+
+  function finishDrag(sourceIndex: number, targetIndex: number): void {
+    if (targetIndex !== sourceIndex) {
+      onMoveItem(sourceIndex, targetIndex);
+    }
+    drag.set(null);
+    setItemOrderAtDragStart(undefined);
+  }
 
   return (
-    <View>
+    <View onLayout={({ nativeEvent }) => setListTop(nativeEvent.layout.y)}>
+      {isDragging && <AutoScroller drag={drag} rowHeights={rowHeights} listTop={listTop} />}
       {items.map((item, index) => {
         const warnings = isPast ? [] : findWarnings(item, plan);
         const isDraggable = isEditable && items.length > 1 && findActivity(activities, item) !== undefined;
@@ -38,7 +60,8 @@ export function PlanTimeline({ plan, isPast, isEditable, onOpenItem, onMoveItem 
             rowHeights={rowHeights}
             drag={drag}
             onHeightChange={(height) => setHeightsById((heights) => ({ ...heights, [item.id]: height }))}
-            onDrop={(targetIndex) => onMoveItem(index, targetIndex)}
+            onDragStart={startDrag}
+            onDrop={(targetIndex) => finishDrag(index, targetIndex)}
           >
             {(dragHandle) => (
               <TimelineRow

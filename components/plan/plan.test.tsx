@@ -34,6 +34,20 @@ describe('My plan', () => {
     expect(screen.getByRole('button', { name: /^Pizzeria.*Overlaps Fire Station by 25 min/ })).toBeOnTheScreen();
   });
 
+  it('opens the item that a reminder links to', async () => {
+    mockPlanApi({ items });
+    await renderScreen('Activities', { segment: 'plan', date: VISIT_DATE, planItemId: items[1].id });
+
+    expect(await screen.findByRole('heading', { name: 'Pizzeria' })).toBeOnTheScreen();
+  });
+
+  it('says so when a reminder links to an item that was removed', async () => {
+    mockPlanApi({ items });
+    await renderScreen('Activities', { segment: 'plan', date: VISIT_DATE, planItemId: 'removed-item' });
+
+    expect(await screen.findByText('That job or event is no longer in your plan.')).toBeOnTheScreen();
+  });
+
   it('reorders without dragging', async () => {
     const plan = mockPlanApi({ items });
     await openFirstItem();

@@ -5,12 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { useGetOrder } from '@/hooks/apis/orders/useGetOrder';
 import { Banner } from '@/shared/components/Banner';
 
-/** Leads back to a payment that the user left, which still holds its seats. */
+/** Leads back to a payment that the user left, so that the same tickets are not bought twice. */
 export function PendingOrderBanner({ orderId }: { orderId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: order } = useGetOrder(orderId);
+  const openCheckout = (): void => navigation.navigate('Checkout', { orderId });
 
+  if (order?.status === 'paid') {
+    return (
+      <Banner
+        tone="success"
+        message={t('shop.pending.paidBanner')}
+        action={{ label: t('shop.showTickets'), onPress: openCheckout }}
+      />
+    );
+  }
   if (order?.status !== 'pending') {
     return null;
   }
@@ -18,10 +28,7 @@ export function PendingOrderBanner({ orderId }: { orderId: string }): ReactEleme
     <Banner
       icon="credit-card-clock-outline"
       message={t('shop.pending.banner')}
-      action={{
-        label: t('shop.checkout.showPendingOrder'),
-        onPress: () => navigation.navigate('Checkout', { orderId }),
-      }}
+      action={{ label: t('shop.checkout.showPendingOrder'), onPress: openCheckout }}
     />
   );
 }

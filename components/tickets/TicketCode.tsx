@@ -47,7 +47,7 @@ export function TicketCode({ ticket, size }: { ticket: Ticket; size: number }): 
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
-  code: { alignItems: 'center' },
+  notice: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  code: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   ticketCode: { letterSpacing: 2 },
 });

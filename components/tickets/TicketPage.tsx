@@ -145,6 +145,11 @@ const styles = StyleSheet.create({
   compactSession: { paddingBottom: spacing.md },
   holderTexts: { flex: 1 },
   body: { backgroundColor: lightTheme.colors.surface },
-  bodyContent: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs },
-  session: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.lg },
+  bodyContent: { flexGrow: 1, gap: spacing.xs },
+  session: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
 });

@@ -1,6 +1,8 @@
 import { buyTickets } from '../../dev/orders';
+import { createChildren } from '../support/family';
 import { expect, test } from '../support/fixtures';
-import { createChildren, createTomorrowSession, selectSession } from '../support/shop';
+import { selectSession } from '../support/shop';
+import { createFutureSession } from '../support/tickets';
 
 test('an order of 2 child tickets for a session with 1 seat fails with "Session full"', async ({
   page,
@@ -9,7 +11,7 @@ test('an order of 2 child tickets for a session with 1 seat fails with "Session 
   createAccount,
   t,
 }) => {
-  const session = await createTomorrowSession(backend, 1);
+  const session = await createFutureSession(backend, 1, { capacity: 1 });
   const account = await createAccount();
   await createChildren(backend, account, { Defne: 8, Kerem: 5 });
   await app.open(account);
@@ -31,7 +33,7 @@ test('an order fails with "Session full" when the seats run out before the payme
   createAccount,
   t,
 }) => {
-  const session = await createTomorrowSession(backend, 3);
+  const session = await createFutureSession(backend, 1, { capacity: 3 });
   const account = await createAccount();
   await createChildren(backend, account, { Defne: 8, Kerem: 5 });
   await app.open(account);

@@ -1,6 +1,6 @@
+import { createChildren } from '../support/family';
 import { expect, test } from '../support/fixtures';
 import { PLAN_DATE } from '../support/plan';
-import { createChildren } from '../support/shop';
 
 test('two overlapping activities for the same child both get a conflict mark', async ({
   page,

@@ -1,8 +1,10 @@
 import { saveCard } from '../../dev/accounts';
 import { createOrderBody, getBirthDate } from '../../dev/orders';
 import { toTypedDate } from '../../helpers/dates/typedDate';
+import { createChildren } from '../support/family';
 import { expect, test as baseTest } from '../support/fixtures';
-import { createChildren, createTomorrowSession, openCardForm, selectSession } from '../support/shop';
+import { openCardForm, selectSession } from '../support/shop';
+import { createFutureSession } from '../support/tickets';
 
 const PAY_BUTTON = /^Pay /;
 const MAX_TAP_COUNT = 8;
@@ -11,7 +13,7 @@ const SLOW_PROCESSOR_DELAY_MS = 25_000;
 
 const test = baseTest.extend({
   account: async ({ createAccount }, use) => use(await createAccount()),
-  session: async ({ backend }, use) => use(await createTomorrowSession(backend, 50)),
+  session: async ({ backend }, use) => use(await createFutureSession(backend, 1, { capacity: 50 })),
   openCheckout: ({ app, account, session }, use) =>
     use(async () => {
       const { data: order } = await account.api.post('/orders', createOrderBody({ sessionId: session.id }));

@@ -1,9 +1,10 @@
-import { addAdult } from '../support/family';
+import { addAdult, createChildren } from '../support/family';
 import { expect, test } from '../support/fixtures';
+import { getCenter } from '../support/map';
 import { createJobItem, PLAN_DATE, readPlanSummary, savePlan } from '../support/plan';
-import { createChildren } from '../support/shop';
 
 const PLAN_PATH = `/plan/${PLAN_DATE}`;
+const DRAG_STEP_COUNT = 20;
 const TWO_JOBS = [createJobItem('fire-station', '10:20'), createJobItem('pizzeria', '11:00')];
 
 test('Plan my day fills the session around the existing item, without a warning', async ({
@@ -40,17 +41,52 @@ test('discarding a proposal saves nothing', async ({ page, app, backend, createA
   expect(await readPlanSummary(parent)).toEqual([]);
 });
 
+/** Touches the handle and moves the finger to `getTargetY(startY)`. Returns the function that lifts it. */
+async function startTouchDrag(page, handle, getTargetY) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await handle.hover();
+  const { x, y } = await getCenter(handle);
+  const stepDistance = (getTargetY(y) - y) / DRAG_STEP_COUNT;
+
+  await sendTouch('touchStart', [{ x, y }]);
+  for (let stepIndex = 1; stepIndex <= DRAG_STEP_COUNT; stepIndex++) {
+    await sendTouch('touchMove', [{ x, y: y + stepIndex * stepDistance }]);
+  }
+  return () => sendTouch('touchEnd', []);
+}
+
+test('holding a dragged item at the bottom edge scrolls a long plan to its end', async ({
+  page,
+  app,
+  createAccount,
+}) => {
+  const parent = await createAccount();
+  const pizzeriaItems = Array.from({ length: 9 }, (_, index) => createJobItem('pizzeria', `${10 + index}:30`));
+  await savePlan(parent, [createJobItem('hospital', '10:15'), ...pizzeriaItems]);
+  await app.open(parent, { path: PLAN_PATH });
+  const lastItem = page.getByTestId('plan-item').last();
+  await expect(page.getByTestId('drag-handle')).toHaveCount(10);
+  await expect(lastItem).not.toBeInViewport();
+  const tabBar = await page.getByRole('tab', { name: 'Activities' }).boundingBox();
+
+  const releaseTouch = await startTouchDrag(page, page.getByTestId('drag-handle').first(), () => tabBar.y);
+  // The other rows close the gap, so the last one ends up a row above the dragged one.
+  await expect
+    .poll(async () => (await lastItem.boundingBox()).y)
+    .toBeLessThan(tabBar.y - 2 * (await lastItem.boundingBox()).height);
+  await releaseTouch();
+
+  await expect.poll(async () => (await readPlanSummary(parent)).at(-1)).toContain('hospital');
+});
+
 test('dragging an item reschedules the plan, and undo restores it', async ({ page, app, createAccount }) => {
   const parent = await createAccount();
   await savePlan(parent, TWO_JOBS);
   await app.open(parent, { path: PLAN_PATH });
 
-  const handle = await page.getByTestId('drag-handle').last().boundingBox();
-  const [x, y] = [handle.x + handle.width / 2, handle.y + handle.height / 2];
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x, y - 90, { steps: 10 });
-  await page.mouse.up();
+  const releaseTouch = await startTouchDrag(page, page.getByTestId('drag-handle').last(), (startY) => startY - 90);
+  await releaseTouch();
 
   await expect(page.getByRole('status')).toContainText('Pizzeria moved to 10:30');
   await expect(page.getByTestId('plan-item')).toHaveText([/Pizzeria/, /Fire Station/]);

@@ -1,9 +1,8 @@
 import { runSql } from '../../dev/databases';
 import { addCalendarDays } from '../../helpers/dates/venueTime';
-import { addAdult } from '../support/family';
+import { addAdult, createChildren } from '../support/family';
 import { expect, test } from '../support/gallery';
 import { createJobItem, PLAN_DATE, savePlan } from '../support/plan';
-import { createChildren } from '../support/shop';
 
 const PARADE_ID = `city-parade-${PLAN_DATE}`;
 
@@ -44,6 +43,7 @@ test('jobs and events', async ({ page, app, backend, createAccount, capture, t }
   await capture('events', 'content');
 
   await app.navigate('Activity', { activityId: 'withdrawn' });
+  await expect(page.getByText(t('activities.detail.goneTitle'))).toBeVisible();
   await capture('job', 'gone');
 
   await app.navigate('Event', { eventId: `little-stars-${PLAN_DATE}` });
@@ -74,6 +74,11 @@ test('my plan', async ({ page, app, backend, createAccount, capture, t }) => {
   await page.getByRole('button', { name: t('plan.chooseDay') }).click();
   await capture('plan', 'calendar');
   await page.getByTestId(`calendar-day-${PLAN_DATE}`).click();
+
+  await app.navigate('Activities', { segment: 'plan', date: PLAN_DATE, planItemId: crypto.randomUUID() });
+  await expect(page.getByText(t('plan.itemGone'))).toBeVisible();
+  await capture('plan', 'item-gone');
+  await app.navigate('Activities', { segment: 'plan' });
 
   await app.goOffline();
   await capture('plan', 'offline');
@@ -108,7 +113,7 @@ test('my plan', async ({ page, app, backend, createAccount, capture, t }) => {
   await capture('plan', 'past');
 });
 
-test("an adult's view", async ({ page, app, backend, createAccount, capture }) => {
+test("an adult's view", async ({ page, app, backend, createAccount, capture, t }) => {
   const [parent, adult] = [await createAccount(), await createAccount()];
   const { defne } = await createFamilyWithPlan(backend, parent);
   await addAdult(parent, adult, { canViewChildIds: [defne.id] });
@@ -117,11 +122,15 @@ test("an adult's view", async ({ page, app, backend, createAccount, capture }) =
   await capture('plan', 'adult');
   await page.getByTestId('plan-item').first().getByRole('button').click();
   await capture('plan', 'adult-item');
+  await page.getByRole('button', { name: t('plan.item.details') }).click();
+  await expect(page.getByRole('button', { name: t('activities.showOnMap') })).toBeVisible();
+  await capture('job', 'adult');
 });
 
 test('loading, errors and a new account', async ({ page, app, createAccount, capture, t }) => {
   await app.stallRequests('/activities');
   await app.failRequests('/events');
+  await app.failRequests('/plan');
   await app.open(await createAccount());
   await app.navigate('Activities');
   await expect(page.getByLabel(t('ui.loading')).last()).toBeVisible();
@@ -129,6 +138,9 @@ test('loading, errors and a new account', async ({ page, app, createAccount, cap
   await page.getByRole('tab', { name: t('activities.segments.events') }).click();
   await expect(page.getByRole('button', { name: t('ui.tryAgain') })).toBeVisible();
   await capture('events', 'error');
+  await page.getByRole('tab', { name: t('activities.segments.plan') }).click();
+  await expect(page.getByRole('button', { name: t('ui.tryAgain') })).toBeVisible();
+  await capture('plan', 'error');
 
   await app.restoreRequests();
   await app.restart();

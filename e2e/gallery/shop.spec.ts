@@ -1,12 +1,13 @@
 import { saveCard } from '../../dev/accounts';
 import { createOrderBody, getBirthDate } from '../../dev/orders';
 import { toTypedDate } from '../../helpers/dates/typedDate';
-import { addAdult } from '../support/family';
+import { addAdult, createChildren } from '../support/family';
 import { expect, test } from '../support/gallery';
-import { createChildren, createTomorrowSession, openCardForm, selectSession } from '../support/shop';
+import { openCardForm, selectSession } from '../support/shop';
+import { createFutureSession } from '../support/tickets';
 
 test('ticket shop', async ({ page, app, backend, createAccount, capture, t }) => {
-  const session = await createTomorrowSession(backend, 4);
+  const session = await createFutureSession(backend, 2, { startTime: '20:30', endTime: '22:30', capacity: 4 });
   const account = await createAccount();
   await createChildren(backend, account, { Defne: 8, 'Muhammed Mustafa Kerem': 5, Ada: 2 });
   await app.open(account);
@@ -37,6 +38,11 @@ test('ticket shop', async ({ page, app, backend, createAccount, capture, t }) =>
   await capture('ticket-shop', 'session-full');
   await page.getByRole('button', { name: t('shop.failed.chooseSession') }).click();
 
+  const decreaseButton = page.getByRole('button', { name: t('ui.decrease', { label: '' }) }).first();
+  while (await decreaseButton.isEnabled()) await decreaseButton.click();
+  await page.getByText(t('shop.rules.childRequired')).scrollIntoViewIfNeeded();
+  await capture('ticket-shop', 'child-required');
+
   await app.goOffline();
   await page.getByText(t('shop.offline')).scrollIntoViewIfNeeded();
   await capture('ticket-shop', 'offline');
@@ -66,7 +72,7 @@ test('ticket shop without data', async ({ page, app, createAccount, capture, t }
 });
 
 test('checkout', async ({ page, app, backend, createAccount, capture, t }) => {
-  const session = await createTomorrowSession(backend, 50);
+  const session = await createFutureSession(backend, 1, { capacity: 50 });
   const account = await createAccount();
   const holders = (await createChildren(backend, account, { Defne: 8, Kerem: 5 })).map(({ id }) => ({ memberId: id }));
   await saveCard(account);
@@ -79,6 +85,10 @@ test('checkout', async ({ page, app, backend, createAccount, capture, t }) => {
   await app.navigate('Checkout', { orderId: order.id });
   await expect(payButton).toBeVisible();
   await capture('checkout', 'content');
+  await app.goOffline();
+  await expect(payButton).toBeDisabled();
+  await capture('checkout', 'offline');
+  await app.goOnline();
 
   backend.processor.scriptPayment({ outcome: 'failed', declineReason: 'card_declined' });
   await payButton.click();
@@ -111,4 +121,11 @@ test('checkout', async ({ page, app, backend, createAccount, capture, t }) => {
   await payButton.click();
   await expect(page.getByText(t('shop.pending.title'))).toBeVisible();
   await capture('checkout', 'checking');
+
+  await app.navigate('TicketShop');
+  await expect(page.getByText(t('shop.pending.banner'))).toBeVisible();
+  await capture('ticket-shop', 'payment-pending');
+  await app.navigate('OrderReceipt', { orderId: order.id });
+  await expect(page.getByText(t('tickets.orders.failedTitle'))).toBeVisible();
+  await capture('order-receipt', 'failed');
 });

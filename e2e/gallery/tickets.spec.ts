@@ -1,16 +1,16 @@
 import { buyTickets, getBirthDate } from '../../dev/orders';
 import { runSql } from '../../dev/databases';
 import { addCalendarDays, toVenueDate, toVenueTime } from '../../helpers/dates/venueTime';
-import { addAdult, addChild } from '../support/family';
+import { addAdult, addChild, createChildren } from '../support/family';
 import { expect, test } from '../support/gallery';
-import { createChildren } from '../support/shop';
+import { createJobItem, savePlan } from '../support/plan';
 import { createFutureSession, listOrderTickets, moveSessionBack } from '../support/tickets';
 
 function toHolders(children) {
   return children.map((child) => ({ memberId: child.id }));
 }
 
-/** Buys one used, one expired and one refunded order, and returns the id of the refunded one. */
+/** Buys one used, one expired and one refunded order, and returns the ids of the last two. */
 async function createOrderHistory(backend, account, holders) {
   const usedSession = await createFutureSession(backend, 1);
   const usedOrderId = await buyTickets(account, { sessionId: usedSession.id, holders, adultCount: 2 });
@@ -22,22 +22,22 @@ async function createOrderHistory(backend, account, holders) {
   );
 
   const expiredSession = await createFutureSession(backend, 1);
-  await buyTickets(account, { sessionId: expiredSession.id, holders });
+  const expiredOrderId = await buyTickets(account, { sessionId: expiredSession.id, holders });
   await moveSessionBack(backend, expiredSession.id, 60);
 
   const refundedOrderId = await buyTickets(account, { sessionId: (await createFutureSession(backend, 9)).id });
   await backend.venue.post(`/venue/orders/${refundedOrderId}/refund`, { reason: 'Requested at the box office' });
-  return refundedOrderId;
+  return { expiredOrderId, refundedOrderId };
 }
 
 /** Plans the fire station's next start, today if one is left and otherwise tomorrow. */
 async function planNextActivity(account, memberId) {
   const { data: activities } = await account.api.get('/activities');
-  const { id: refId, startTimes } = activities.items.find((activity) => activity.id === 'fire-station');
-  const startTimeToday = startTimes.find((startTime) => startTime > toVenueTime(Date.now()));
-  const date = addCalendarDays(toVenueDate(Date.now()), startTimeToday ? 0 : 1);
-  const item = { refType: 'activity', refId, memberId, startTime: startTimeToday ?? startTimes[0] };
-  await account.api.put(`/plan?date=${date}`, { version: 0, items: [item] });
+  const { id, startTimes } = activities.items.find((activity) => activity.id === 'fire-station');
+  const now = Date.now();
+  const startTimeToday = startTimes.find((startTime) => startTime > toVenueTime(now));
+  const date = addCalendarDays(toVenueDate(now), startTimeToday ? 0 : 1);
+  await savePlan(account, [createJobItem(id, startTimeToday ?? startTimes[0], { id: memberId })], date);
 }
 
 test('a family on its visit day', async ({ page, app, backend, createAccount, capture, t }) => {
@@ -46,7 +46,7 @@ test('a family on its visit day', async ({ page, app, backend, createAccount, ca
     await addChild(backend, account, { name: 'Defne', avatarId: 'child-1', balance: 85 }),
     await addChild(backend, account, { name: 'Kerem', avatarId: 'child-2', age: 5, balance: 45 }),
   ]);
-  const refundedOrderId = await createOrderHistory(backend, account, holders);
+  const { expiredOrderId, refundedOrderId } = await createOrderHistory(backend, account, holders);
   const orderId = await buyTickets(account, { sessionId: backend.openSessionId, holders, adultCount: 2 });
   const qrCode = page.getByRole('img', { name: t('tickets.pager.qrCode', { holder: '' }).trim() });
 
@@ -79,6 +79,9 @@ test('a family on its visit day', async ({ page, app, backend, createAccount, ca
   await app.navigate('TicketPager', { orderId: refundedOrderId });
   await expect(page.getByText(t('tickets.notice.refunded.title'))).toBeVisible();
   await capture('ticket-pager', 'refunded');
+  await app.navigate('TicketPager', { orderId: expiredOrderId });
+  await expect(page.getByText(t('tickets.notice.expired.title')).first()).toBeVisible();
+  await capture('ticket-pager', 'expired');
   await app.navigate('TicketPager', { orderId });
   await expect(qrCode).toBeVisible();
   await capture('ticket-pager', 'valid');
@@ -89,6 +92,7 @@ test('a family on its visit day', async ({ page, app, backend, createAccount, ca
 
   await app.goOffline();
   await app.restart();
+  await expect(page.getByText(t('common.offline.title'), { exact: true })).toBeVisible();
   await capture('home', 'offline');
   await app.navigate('Tickets');
   await capture('tickets', 'offline');
@@ -119,6 +123,7 @@ test('a new account', async ({ page, app, createAccount, capture, t }) => {
   await expect(page.getByText(t('tickets.empty.title'), { exact: true })).toBeVisible();
   await capture('tickets', 'empty');
   await app.navigate('Home');
+  await expect(page.getByText(t('home.prompt.firstVisit.title'))).toBeVisible();
   await capture('home', 'empty');
   await app.navigate('Orders');
   await expect(page.getByText(t('tickets.orders.emptyTitle'))).toBeVisible();

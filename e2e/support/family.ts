@@ -34,3 +34,11 @@ export async function addAdult(parent: Account, guest: Account, values = {}) {
   const { data: member } = await guest.api.post('/invites/accept', { code });
   return member;
 }
+
+export async function createChildren(backend: Backend, parent: Account, agesByName: Record<string, number>) {
+  const children = [];
+  for (const [index, [name, age]] of Object.entries(agesByName).entries()) {
+    children.push(await addChild(backend, parent, { name, age, avatarId: `child-${(index % 4) + 1}` }));
+  }
+  return children;
+}

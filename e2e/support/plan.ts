@@ -8,9 +8,9 @@ export function createJobItem(refId: string, startTime: string, child?: { id: st
   return { refType: 'activity', refId, startTime, memberId: child?.id };
 }
 
-export async function savePlan({ api }: Account, items: object[]) {
-  const { data: plan } = await api.get(`/plan?date=${PLAN_DATE}`);
-  return (await api.put(`/plan?date=${PLAN_DATE}`, { version: plan.version, items })).data;
+export async function savePlan({ api }: Account, items: object[], date = PLAN_DATE) {
+  const { data: plan } = await api.get(`/plan?date=${date}`);
+  return (await api.put(`/plan?date=${date}`, { version: plan.version, items })).data;
 }
 
 export async function readPlanSummary({ api }: Account) {

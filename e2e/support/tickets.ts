@@ -5,14 +5,15 @@ import { runSql } from '../../dev/databases';
 import { addCalendarDays, toVenueDate } from '../../helpers/dates/venueTime';
 import { expect } from './fixtures';
 
-/** Creates a 10:00–14:00 session of its own for a test, `dayOffset` days from today. */
-export async function createFutureSession(backend: Backend, dayOffset: number) {
+/** Creates a session of its own for a test, `dayOffset` days from today. `values` overrides the request body. */
+export async function createFutureSession(backend: Backend, dayOffset: number, values = {}) {
   const date = addCalendarDays(toVenueDate(new Date()), dayOffset);
   const { data } = await backend.venue.post('/venue/sessions', {
     date,
     startTime: '10:00',
     endTime: '14:00',
     capacity: 100,
+    ...values,
   });
   return data;
 }

@@ -1,3 +1,7 @@
+/** In points. Scrolling starts when the dragged row is this close to an edge, and has full speed at the edge. */
+const AUTO_SCROLL_MARGIN = 48;
+const AUTO_SCROLL_POINTS_PER_MS = 0.5;
+
 export interface Drag {
   sourceIndex: number;
   translationY: number;
@@ -31,4 +35,35 @@ export function getRowOffset(rowHeights: number[], drag: Drag, index: number): n
     return -draggedHeight;
   }
   return dropIndex <= index && index < drag.sourceIndex ? draggedHeight : 0;
+}
+
+function sumHeights(rowHeights: number[]): number {
+  'worklet';
+  return rowHeights.reduce((sum, height) => sum + height, 0);
+}
+
+/**
+ * Returns how far to scroll in `elapsedMs`: toward the nearer edge, and no further than the first or last row.
+ * `visibleRange` is measured from the top of the first row.
+ */
+export function getAutoScrollDistance(
+  rowHeights: number[],
+  { sourceIndex, translationY }: Drag,
+  visibleRange: { top: number; bottom: number },
+  elapsedMs: number,
+): number {
+  'worklet';
+  const rowTop = sumHeights(rowHeights.slice(0, sourceIndex)) + translationY;
+  const rowBottom = rowTop + (rowHeights[sourceIndex] ?? 0);
+  const topDistance = rowTop - visibleRange.top;
+  const bottomDistance = visibleRange.bottom - rowBottom;
+  const isUpward = topDistance < bottomDistance;
+  const hiddenHeight = isUpward ? visibleRange.top : sumHeights(rowHeights) - visibleRange.bottom;
+
+  const speedFraction = Math.min(1, 1 - Math.min(topDistance, bottomDistance) / AUTO_SCROLL_MARGIN);
+  const distance = Math.min(speedFraction * AUTO_SCROLL_POINTS_PER_MS * elapsedMs, hiddenHeight);
+  if (distance <= 0) {
+    return 0;
+  }
+  return isUpward ? -distance : distance;
 }
