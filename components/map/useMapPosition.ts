@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { findLocation, type MapLocation } from '@/helpers/map/locations';
 import { useFormatters } from '@/hooks/useFormatters';
+import { announceMessage } from '@/services/announcements';
 import type { MapNode } from '@/services/api/generated';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { positionRecorded, selectMapPosition } from '@/store/mapPositionSlice';
@@ -36,6 +36,6 @@ export function useRecordPosition(): (location: MapLocation) => void {
 
   return ({ nodeId, name }) => {
     dispatch(positionRecorded({ nodeId, recordedAt: Date.now() }));
-    AccessibilityInfo.announceForAccessibility(t('map.position.current', { name: localize(name) }));
+    announceMessage(t('map.position.current', { name: localize(name) }));
   };
 }
