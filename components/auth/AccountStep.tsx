@@ -8,9 +8,9 @@ import { Button } from '@/shared/components/Button';
 import { OfflineBanner } from '@/shared/components/OfflineBanner';
 
 import { EmailField, NameField, PasswordField } from './CredentialFields';
-import { FieldCard } from './FieldCard';
-import { FormErrorBanner } from './FormErrorBanner';
-import { FormHeading } from './FormHeading';
+import { FieldCard } from '@/components/forms/FieldCard';
+import { FormErrorBanner } from '@/components/forms/FormErrorBanner';
+import { FormHeading } from '@/components/forms/FormHeading';
 import { SignUpStepScreen } from './SignUpStepScreen';
 import type { AccountValues } from './useSignUpFlow';
 

@@ -1,23 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Controller, useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
+import { FormErrorBanner } from '@/components/forms/FormErrorBanner';
+import { FormHeading } from '@/components/forms/FormHeading';
+import { useShowFormError } from '@/components/forms/useShowFormError';
+import { useSubmitHandler } from '@/components/forms/useSubmitHandler';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { AvatarStack } from '@/shared/components/Avatar';
-import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
+import { FieldError } from '@/shared/components/Field';
 import { ListCard } from '@/shared/components/ListCard';
 import { OfflineBanner } from '@/shared/components/OfflineBanner';
 import { CheckboxRow, SwitchRow } from '@/shared/components/SelectionRows';
 import { Text } from '@/shared/components/Text';
 
-import { FormErrorBanner } from './FormErrorBanner';
-import { FormHeading } from './FormHeading';
 import { SignUpStepScreen } from './SignUpStepScreen';
 import type { ConsentValues } from './useSignUpFlow';
 
@@ -29,24 +31,34 @@ const OPTIONAL_CONSENTS = [
 
 interface ConsentStepProps {
   form: UseFormReturn<ConsentValues>;
-  onSubmit: () => void;
+  /** A rejection is shown here. */
+  onAccepted: () => Promise<void>;
 }
 
-export function ConsentStep({ form: { control }, onSubmit }: ConsentStepProps): ReactElement {
+export function ConsentStep({ form, onAccepted }: ConsentStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const notificationPermission = useNotificationPermission();
+  const { control } = form;
   const { isSubmitting, errors } = useFormState({ control });
+  const scrollRef = useRef<ScrollView>(null);
+
+  const submit = useSubmitHandler(form, {
+    onValid: onAccepted,
+    onError: useShowFormError(form),
+    // On a small screen the terms are below the visible area.
+    onInvalid: () => scrollRef.current?.scrollToEnd(),
+  });
 
   return (
     <SignUpStepScreen
       stepName="consent"
+      scrollRef={scrollRef}
       footer={
         <>
-          {errors.termsAccepted && <Banner tone="error" message={errors.termsAccepted.message} />}
           <FormErrorBanner control={control} />
-          <Button label={t('auth.signUp.continue')} isBusy={isSubmitting} isDisabled={!isOnline} onPress={onSubmit} />
+          <Button label={t('auth.signUp.continue')} isBusy={isSubmitting} isDisabled={!isOnline} onPress={submit} />
         </>
       }
     >
@@ -76,6 +88,12 @@ export function ConsentStep({ form: { control }, onSubmit }: ConsentStepProps): 
           />
         ))}
       </ListCard>
+      <View style={styles.childrenNote}>
+        <AvatarStack avatarIds={['child-1', 'child-2']} size={44} />
+        <Text variant="small" color="onSurfaceVariant" style={styles.childrenNoteText}>
+          {t('auth.consent.children')}
+        </Text>
+      </View>
       <Card padding={0} style={styles.termsCard}>
         <Controller
           control={control}
@@ -90,6 +108,7 @@ export function ConsentStep({ form: { control }, onSubmit }: ConsentStepProps): 
             />
           )}
         />
+        <FieldError message={errors.termsAccepted?.message} />
         <View style={styles.documentLinks}>
           {(['terms', 'privacy'] as const).map((documentId) => (
             <Button
@@ -103,18 +122,12 @@ export function ConsentStep({ form: { control }, onSubmit }: ConsentStepProps): 
           ))}
         </View>
       </Card>
-      <View style={styles.childrenNote}>
-        <AvatarStack avatarIds={['child-1', 'child-2']} size={44} />
-        <Text variant="small" color="onSurfaceVariant" style={styles.childrenNoteText}>
-          {t('auth.consent.children')}
-        </Text>
-      </View>
     </SignUpStepScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  termsCard: { paddingHorizontal: 14, paddingTop: spacing.xs, paddingBottom: 14 },
+  termsCard: { gap: spacing.sm, paddingHorizontal: 14, paddingTop: spacing.xs, paddingBottom: 14 },
   documentLinks: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   documentLink: { flexGrow: 1 },
   childrenNote: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xs },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useSendEmailCode, type SentEmailCode } from '@/hooks/apis/auth/useSendEmailCode';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { toApiError } from '@/services/api/apiError';
@@ -58,6 +59,8 @@ export function EmailCodeEntry({
   const isRejected = isCodeRejection(submission.error);
   const requestError = resend.error ?? (isRejected ? null : submission.error);
   const { resendTime } = resend.data ?? sentCode;
+
+  useAnnouncement(`${t('auth.code.sentTo')} ${sentCode.email}`);
 
   const changeCode = (newCode: string): void => {
     if (!submission.isPending) {

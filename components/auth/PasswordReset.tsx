@@ -4,6 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { FormErrorBanner } from '@/components/forms/FormErrorBanner';
+import { FormHeading } from '@/components/forms/FormHeading';
+import { usePreviousStepOnBack } from '@/components/forms/usePreviousStepOnBack';
+import { useShowFormError } from '@/components/forms/useShowFormError';
+import { useSubmitHandler } from '@/components/forms/useSubmitHandler';
 import { createEmailSchema, createNewPasswordSchema } from '@/helpers/auth/fieldSchemas';
 import { useCheckPassword } from '@/hooks/apis/auth/useCheckPassword';
 import { useResetPassword } from '@/hooks/apis/auth/useResetPassword';
@@ -17,12 +22,8 @@ import { showToast } from '@/shared/components/Toast';
 import { ConnectionBanner } from './ConnectionBanner';
 import { EmailField, PasswordField } from './CredentialFields';
 import { EmailCodeEntry } from './EmailCodeEntry';
-import { FormErrorBanner } from './FormErrorBanner';
-import { FormHeading } from './FormHeading';
 import { SkylineScreen } from './SkylineScreen';
 import { useContinueToSignUp } from './useContinueToSignUp';
-import { usePreviousStepOnBack } from './usePreviousStepOnBack';
-import { useShowFormError } from './useShowFormError';
 
 export function PasswordReset({ initialEmail = '' }: { initialEmail?: string }): ReactElement {
   const { t } = useTranslation();
@@ -40,13 +41,12 @@ export function PasswordReset({ initialEmail = '' }: { initialEmail?: string }):
   const showError = useShowFormError(form, { password_too_common: 'password' });
   usePreviousStepOnBack(sentCode !== null, () => setSentCode(null));
 
-  const requestCode = form.handleSubmit(async ({ email, password }) => {
-    try {
+  const requestCode = useSubmitHandler(form, {
+    async onValid({ email, password }) {
       await checkPassword.mutateAsync(password);
       setSentCode(await sendEmailCode.mutateAsync(email));
-    } catch (error) {
-      showError(error);
-    }
+    },
+    onError: showError,
   });
 
   const submitCode = async (email: string, code: string): Promise<void> => {

@@ -6,6 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
+import { FormErrorBanner } from '@/components/forms/FormErrorBanner';
+import { FormHeading } from '@/components/forms/FormHeading';
+import { useShowFormError } from '@/components/forms/useShowFormError';
+import { useSubmitHandler } from '@/components/forms/useSubmitHandler';
 import { spacing } from '@/constants/theme';
 import { createCurrentPasswordSchema, createEmailSchema } from '@/helpers/auth/fieldSchemas';
 import { useLogIn } from '@/hooks/apis/auth/useLogIn';
@@ -17,10 +21,7 @@ import { Text } from '@/shared/components/Text';
 
 import { ConnectionBanner } from './ConnectionBanner';
 import { EmailField, PasswordField } from './CredentialFields';
-import { FormErrorBanner } from './FormErrorBanner';
-import { FormHeading } from './FormHeading';
 import { SkylineScreen } from './SkylineScreen';
-import { useShowFormError } from './useShowFormError';
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +36,10 @@ export function SignInForm(): ReactElement {
   });
   const showError = useShowFormError(form);
 
-  const submitPassword = form.handleSubmit((credentials) => logIn.mutateAsync(credentials).catch(showError));
+  const submitPassword = useSubmitHandler(form, {
+    onValid: (credentials) => logIn.mutateAsync(credentials),
+    onError: showError,
+  });
 
   const requestCode = async (): Promise<void> => {
     form.clearErrors();

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { apiMock } from '@/tests/support/apiMock';
 import { createUser } from '@/tests/support/createUser';
@@ -61,6 +62,15 @@ it('starts with every consent off', async () => {
 
   expect(await screen.findAllByRole('switch', { checked: false })).toHaveLength(3);
   expect(screen.getByRole('checkbox')).not.toBeChecked();
+});
+
+it('announces a new step to the screen reader', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+  await renderScreen('SignUp');
+
+  await submitAccountStep();
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith(expect.stringMatching(/2.*Consent/), { queue: true }));
 });
 
 it('sends no code until the terms are accepted', async () => {

@@ -9,13 +9,13 @@ import { useSignUpFlow, type SignUpStart } from './useSignUpFlow';
 
 export function SignUpFlow(start: SignUpStart): ReactElement {
   const { t } = useTranslation();
-  const { step, accountForm, consentForm, submitAccount, submitConsents, createAccount } = useSignUpFlow(start);
+  const { step, accountForm, consentForm, submitAccount, verifyEmail, createAccount } = useSignUpFlow(start);
 
   switch (step.name) {
     case 'account':
       return <AccountStep form={accountForm} isAfterSignIn={start.code !== undefined} onSubmit={submitAccount} />;
     case 'consent':
-      return <ConsentStep form={consentForm} onSubmit={submitConsents} />;
+      return <ConsentStep form={consentForm} onAccepted={verifyEmail} />;
     case 'code':
       return (
         <SignUpStepScreen stepName="code">

@@ -4,6 +4,9 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { usePreviousStepOnBack } from '@/components/forms/usePreviousStepOnBack';
+import { useShowFormError } from '@/components/forms/useShowFormError';
+import { useSubmitHandler } from '@/components/forms/useSubmitHandler';
 import { createEmailSchema, createNameSchema, createNewPasswordSchema } from '@/helpers/auth/fieldSchemas';
 import { useCheckPassword } from '@/hooks/apis/auth/useCheckPassword';
 import { useLogIn } from '@/hooks/apis/auth/useLogIn';
@@ -16,8 +19,6 @@ import { playHaptic } from '@/services/haptics';
 import { showToast } from '@/shared/components/Toast';
 
 import { isCodeRejection } from './EmailCodeEntry';
-import { usePreviousStepOnBack } from './usePreviousStepOnBack';
-import { useShowFormError } from './useShowFormError';
 
 export interface SignUpStart {
   email?: string;
@@ -44,8 +45,9 @@ interface SignUpFlow {
   step: SignUpStep;
   accountForm: UseFormReturn<AccountValues>;
   consentForm: UseFormReturn<ConsentValues>;
-  submitAccount: () => Promise<void>;
-  submitConsents: () => Promise<void>;
+  submitAccount: () => void;
+  /** Creates the account with `start.code`, or sends a code and shows the third step. */
+  verifyEmail: () => Promise<void>;
   createAccount: (code: string) => Promise<void>;
 }
 
@@ -71,7 +73,13 @@ export function useSignUpFlow(start: SignUpStart): SignUpFlow {
     defaultValues: { serviceAlerts: false, marketingConsent: false, trackingConsent: false, termsAccepted: false },
   });
   const showAccountError = useShowFormError(accountForm, { password_too_common: 'password' });
-  const showConsentError = useShowFormError(consentForm);
+  const submitAccount = useSubmitHandler(accountForm, {
+    async onValid({ password }) {
+      await checkPassword.mutateAsync(password);
+      setStep({ name: 'consent' });
+    },
+    onError: showAccountError,
+  });
 
   useDiscardConfirmation(accountForm.formState.isDirty && step.name === 'account');
   usePreviousStepOnBack(step.name !== 'account', () => setStep({ name: step.name === 'code' ? 'consent' : 'account' }));
@@ -115,14 +123,5 @@ export function useSignUpFlow(start: SignUpStart): SignUpFlow {
     setStep({ name: 'code', sentCode: await sendEmailCode.mutateAsync(email) });
   }
 
-  return {
-    step,
-    accountForm,
-    consentForm,
-    submitAccount: accountForm.handleSubmit(({ password }) =>
-      checkPassword.mutateAsync(password).then(() => setStep({ name: 'consent' }), showAccountError),
-    ),
-    submitConsents: consentForm.handleSubmit(() => verifyEmail().catch(showConsentError)),
-    createAccount,
-  };
+  return { step, accountForm, consentForm, submitAccount, verifyEmail, createAccount };
 }

@@ -1,64 +1,42 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FormScreen } from '@/components/forms/FormScreen';
 import { spacing } from '@/constants/theme';
 import type { AdultPermissions } from '@/helpers/family/formSchemas';
 import { useGetMembers } from '@/hooks/apis/members/useGetMembers';
 import { useRemoveMember } from '@/hooks/apis/members/useRemoveMember';
 import { useUpdateMember } from '@/hooks/apis/members/useUpdateMember';
 import type { Member } from '@/services/api/generated';
-import { playHaptic } from '@/services/haptics';
 import { Avatar } from '@/shared/components/Avatar';
 import { Banner } from '@/shared/components/Banner';
 import { Text } from '@/shared/components/Text';
-import { showToast } from '@/shared/components/Toast';
 
 import { DestructiveAction } from './DestructiveAction';
-import { FormScreen } from './FormScreen';
 import { MemberFallback } from './MemberFallback';
 import { PermissionFields } from './PermissionFields';
 import { useAdultForm } from './useAdultForm';
 
 function AdultForm({ adult }: { adult: Member }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const update = useUpdateMember();
   const removal = useRemoveMember();
-  const { control, submit, allowLeaving } = useAdultForm(adult);
+  const { control, submit, completeForm, returnToFamily } = useAdultForm(savePermissions, adult);
 
-  function close(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
-
-  /** The screen below may be the removed member's own. */
-  function returnToFamily(): void {
-    allowLeaving();
-    navigation.navigate('Tabs', { screen: 'Family' }, { pop: true });
-  }
-
-  function savePermissions({ role, spendLimitDaily, canViewChildIds }: AdultPermissions): void {
-    update.mutate(
-      { memberId: adult.id, role, spendLimitDaily, canViewChildIds },
-      {
-        onError: () => playHaptic('error'),
-        onSuccess: () => {
-          showToast({ message: t('family.saved') });
-          close();
-        },
-      },
-    );
+  async function savePermissions({ role, spendLimitDaily, canViewChildIds }: AdultPermissions): Promise<void> {
+    await update.mutateAsync({ memberId: adult.id, role, spendLimitDaily, canViewChildIds });
+    completeForm(t('family.saved'));
   }
 
   return (
     <FormScreen
       title={t('family.permissions.title')}
       submitLabel={t('family.save')}
-      onSubmit={() => submit(savePermissions)}
-      isSubmitting={update.isPending}
-      error={update.error}
+      onSubmit={submit}
+      leading="close"
+      control={control}
     >
       <View style={styles.profile}>
         <Avatar avatarId={adult.avatarId} size={56} ringColor="surface" />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -34,8 +34,11 @@ function SpendingToday({ spent, limit }: { spent: number; limit: number | null }
     <>
       <LimitBar spent={spent} limit={limit} />
       <Text variant="small" color="onSurfaceVariant">
-        <Text variant="smallStrong">{formatMoney(spent)}</Text>{' '}
-        {t('family.ofLimitToday', { limit: formatMoney(limit) })}
+        <Trans
+          i18nKey="family.spentOfLimitToday"
+          values={{ spent: formatMoney(spent), limit: formatMoney(limit) }}
+          components={{ amount: <Text variant="smallStrong" /> }}
+        />
       </Text>
     </>
   );

@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { FieldCard } from '@/components/forms/FieldCard';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { useFormExit } from '@/components/forms/useFormExit';
+import { useShowFormError } from '@/components/forms/useShowFormError';
+import { useSubmitHandler } from '@/components/forms/useSubmitHandler';
 import { CHILD_AVATAR_IDS } from '@/constants/artwork';
-import { spacing } from '@/constants/theme';
 import { getAgeOnDate } from '@/helpers/dates/age';
 import { isCalendarDate } from '@/helpers/dates/calendarDate';
 import { toVenueDate } from '@/helpers/dates/venueTime';
@@ -14,21 +16,15 @@ import { createChildSchema, type ChildProfile } from '@/helpers/family/formSchem
 import type { Child } from '@/helpers/family/members';
 import { useCreateMember } from '@/hooks/apis/members/useCreateMember';
 import { useUpdateMember } from '@/hooks/apis/members/useUpdateMember';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useNow } from '@/hooks/useNow';
-import { useServerFieldErrors } from '@/hooks/useServerFieldErrors';
 import { toApiError } from '@/services/api/apiError';
 import type { ChildAvatarId } from '@/services/api/generated';
 import { playHaptic } from '@/services/haptics';
 import { AvatarPicker } from '@/shared/components/AvatarPicker';
 import { Banner } from '@/shared/components/Banner';
-import { Card } from '@/shared/components/Card';
 import { DateField } from '@/shared/components/DateField';
 import { FormTextField } from '@/shared/components/FormTextField';
-import { showToast } from '@/shared/components/Toast';
 
-import { FormScreen } from './FormScreen';
 import { RemoveChildButton } from './RemoveChildButton';
 
 interface ChildFormProps {
@@ -40,12 +36,10 @@ interface ChildFormProps {
 
 export function ChildForm({ child, defaultAvatarId = 'child-1', isLinkingWristband }: ChildFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
+
   const today = toVenueDate(useNow());
   const creation = useCreateMember();
   const update = useUpdateMember();
-  const mutation = child ? update : creation;
 
   const form = useForm({
     resolver: zodResolver(createChildSchema(t, today, child?.birthDate)),
@@ -60,59 +54,39 @@ export function ChildForm({ child, defaultAvatarId = 'child-1', isLinkingWristba
   const { isDirty, dirtyFields } = form.formState;
   const birthDate = useWatch({ control, name: 'birthDate' });
   const age = isCalendarDate(birthDate) ? getAgeOnDate(birthDate, today) : undefined;
-  const { allowLeaving } = useDiscardConfirmation(isDirty);
-  const markInvalidFields = useServerFieldErrors(form);
+  const { completeForm, returnToFamily } = useFormExit(isDirty);
+  const showError = useShowFormError(form, { wristband_in_use: 'wristbandCode' });
 
-  function close(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
-
-  /** The screen below may be the removed member's own. */
-  function returnToFamily(): void {
-    allowLeaving();
-    navigation.navigate('Tabs', { screen: 'Family' }, { pop: true });
-  }
-
-  function handleError(error: Error): void {
-    playHaptic('error');
-    const { code } = toApiError(error);
-    if (code === 'wristband_in_use' || code === 'rate_limited') {
-      const message = code === 'rate_limited' ? t('family.childForm.wristbandLimitReached') : getErrorMessage(error);
-      form.setError('wristbandCode', { message }, { shouldFocus: true });
-      mutation.reset();
-    } else if (markInvalidFields(error)) {
-      mutation.reset();
+  function showSaveError(error: unknown): void {
+    if (toApiError(error).code === 'rate_limited' && dirtyFields.wristbandCode) {
+      playHaptic('error');
+      form.setError('wristbandCode', { message: t('family.childForm.wristbandLimitReached') }, { shouldFocus: true });
+    } else {
+      showError(error);
     }
   }
 
-  function saveProfile(profile: ChildProfile): void {
-    const callbacks = {
-      onError: handleError,
-      onSuccess: () => {
-        playHaptic('success');
-        showToast({ message: child ? t('family.saved') : t('family.childForm.added', { name: profile.name }) });
-        close();
-      },
-    };
+  async function saveProfile(profile: ChildProfile): Promise<void> {
     if (child) {
       // The gate may have linked another wristband since the form opened, so an unedited code is not sent.
       const wristbandCode = dirtyFields.wristbandCode ? profile.wristbandCode : undefined;
-      update.mutate({ ...profile, wristbandCode, memberId: child.id }, callbacks);
+      await update.mutateAsync({ ...profile, wristbandCode, memberId: child.id });
+      completeForm(t('family.saved'));
     } else {
-      creation.mutate(profile, callbacks);
+      await creation.mutateAsync(profile);
+      completeForm(t('family.childForm.added', { name: profile.name }));
     }
   }
 
-  const submit = (): void => void form.handleSubmit(saveProfile, () => playHaptic('error'))();
+  const submit = useSubmitHandler(form, { onValid: saveProfile, onError: showSaveError });
 
   return (
     <FormScreen
       title={t(child ? 'family.childForm.editTitle' : 'family.addChild')}
       submitLabel={t(child ? 'family.save' : 'family.childForm.add')}
       onSubmit={submit}
-      isSubmitting={mutation.isPending}
-      error={mutation.error}
+      leading="close"
+      control={control}
     >
       <Controller
         control={control}
@@ -121,7 +95,7 @@ export function ChildForm({ child, defaultAvatarId = 'child-1', isLinkingWristba
           <AvatarPicker avatarIds={CHILD_AVATAR_IDS} value={field.value} onChange={field.onChange} />
         )}
       />
-      <Card style={styles.fields}>
+      <FieldCard>
         <FormTextField
           control={control}
           name="name"
@@ -160,8 +134,9 @@ export function ChildForm({ child, defaultAvatarId = 'child-1', isLinkingWristba
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="done"
+          onSubmitEditing={submit}
         />
-      </Card>
+      </FieldCard>
       {child ? (
         <RemoveChildButton child={child} onRemoved={returnToFamily} />
       ) : (
@@ -170,7 +145,3 @@ export function ChildForm({ child, defaultAvatarId = 'child-1', isLinkingWristba
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.lg },
-});

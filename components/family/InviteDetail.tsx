@@ -8,11 +8,13 @@ import { formatInviteCode } from '@/helpers/family/codes';
 import { useGetInvites } from '@/hooks/apis/invites/useGetInvites';
 import { useRevokeInvite } from '@/hooks/apis/invites/useRevokeInvite';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useServices } from '@/hooks/useServices';
 import type { Invite } from '@/services/api/generated';
 import { AppBar } from '@/shared/components/AppBar';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { IconButton } from '@/shared/components/IconButton';
 import { ListCard } from '@/shared/components/ListCard';
 import { ListRow } from '@/shared/components/ListRow';
 import { QueryContent } from '@/shared/components/QueryContent';
@@ -28,6 +30,7 @@ import { useChildNames } from './useChildNames';
 function ShareButtons({ invite }: { invite: Invite }): ReactElement {
   const { t } = useTranslation();
   const { textSharing } = useServices();
+  const isNarrow = useIsNarrowLayout();
   const code = formatInviteCode(invite.code);
 
   async function copyCode(): Promise<void> {
@@ -35,15 +38,16 @@ function ShareButtons({ invite }: { invite: Invite }): ReactElement {
     showToast({ message: t('family.invite.copied') });
   }
 
+  const copyAction = {
+    variant: 'tonal',
+    icon: 'content-copy',
+    label: t('family.invite.copy'),
+    onPress: () => void copyCode(),
+  } as const;
+
   return (
     <View style={styles.buttons}>
-      <Button
-        variant="tonal"
-        icon="content-copy"
-        label={t('family.invite.copy')}
-        onPress={() => void copyCode()}
-        style={styles.copyButton}
-      />
+      {isNarrow ? <IconButton {...copyAction} /> : <Button {...copyAction} />}
       <Button
         icon="share-variant-outline"
         label={t('family.invite.share')}
@@ -131,7 +135,6 @@ export function InviteDetail({ inviteId }: { inviteId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  copyButton: { flexGrow: 1 },
-  shareButton: { flexGrow: 8 },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  shareButton: { flex: 1 },
 });

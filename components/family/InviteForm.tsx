@@ -2,13 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormScreen } from '@/components/forms/FormScreen';
 import type { AdultPermissions } from '@/helpers/family/formSchemas';
 import { useCreateInvite } from '@/hooks/apis/invites/useCreateInvite';
 import { playHaptic } from '@/services/haptics';
 import { Card } from '@/shared/components/Card';
 import { FormTextField } from '@/shared/components/FormTextField';
 
-import { FormScreen } from './FormScreen';
 import { PermissionFields } from './PermissionFields';
 import { useAdultForm } from './useAdultForm';
 
@@ -16,29 +16,21 @@ export function InviteForm(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const creation = useCreateInvite();
-  const { control, submit, allowLeaving } = useAdultForm();
+  const { control, submit, leaveForm } = useAdultForm(createInvite);
 
-  function createInvite({ name, ...permissions }: AdultPermissions): void {
-    creation.mutate(
-      { ...permissions, name: name || undefined },
-      {
-        onError: () => playHaptic('error'),
-        onSuccess: (invite) => {
-          playHaptic('success');
-          allowLeaving();
-          navigation.dispatch(StackActions.replace('Invite', { inviteId: invite.id }));
-        },
-      },
-    );
+  async function createInvite({ name, ...permissions }: AdultPermissions): Promise<void> {
+    const invite = await creation.mutateAsync({ ...permissions, name: name || undefined });
+    playHaptic('success');
+    leaveForm(() => navigation.dispatch(StackActions.replace('Invite', { inviteId: invite.id })));
   }
 
   return (
     <FormScreen
       title={t('family.inviteAdult')}
       submitLabel={t('family.invite.create')}
-      onSubmit={() => submit(createInvite)}
-      isSubmitting={creation.isPending}
-      error={creation.error}
+      onSubmit={submit}
+      leading="close"
+      control={control}
     >
       <Card>
         <FormTextField

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useGetChildren } from '@/hooks/apis/members/useGetChildren';
 import { Avatar } from '@/shared/components/Avatar';
+import { FieldError } from '@/shared/components/Field';
 import { ListCard } from '@/shared/components/ListCard';
 import { Note } from '@/shared/components/Note';
 import { SectionHeader } from '@/shared/components/SectionHeader';
@@ -17,7 +18,7 @@ const ROLES = ['adult', 'owner'] as const;
 function VisibleChildrenField({ control }: { control: AdultFormControl }): ReactElement {
   const { t } = useTranslation();
   const { data: children = [] } = useGetChildren();
-  const { field } = useController({ control, name: 'canViewChildIds' });
+  const { field, fieldState } = useController({ control, name: 'canViewChildIds' });
 
   function setIsVisible(childId: string, isVisible: boolean): void {
     const childIds = children.map(({ id }) => id);
@@ -42,6 +43,7 @@ function VisibleChildrenField({ control }: { control: AdultFormControl }): React
           </ListCard>
         </>
       )}
+      <FieldError message={fieldState.error?.message} />
       <Note icon="eye-off-outline" text={t('family.permissions.newChildrenHidden')} />
     </>
   );

@@ -4,6 +4,7 @@ import { createFakeServices } from '@/dev/app/fakes/createFakeServices';
 import { apiMock } from '@/tests/support/apiMock';
 import { createInbox, createNotification } from '@/tests/support/createNotification';
 import { createUser } from '@/tests/support/createUser';
+import { pressButton } from '@/tests/support/forms';
 import { getCurrentRoute, renderApp, renderComponent, renderScreen, setIsAppActive } from '@/tests/support/renderApp';
 
 import { PromotionCard } from './PromotionCard';
@@ -66,6 +67,14 @@ describe('inbox', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Allow notifications' }));
 
     await waitFor(async () => expect(await services.notificationPermission.getStatus()).toBe('granted'));
+  });
+
+  it('points to Profile when the permission is granted but every alert is off', async () => {
+    await renderScreen('Inbox', undefined, { notificationPermission: 'undetermined' });
+
+    await pressButton('Allow notifications');
+
+    expect(await screen.findByText('Now choose which alerts you want in Profile.')).toBeOnTheScreen();
   });
 });
 

@@ -63,7 +63,9 @@ function PayerContent({ status }: { status: PayerStatus }): ReactElement {
 
   return (
     <>
-      {latestPurchase && latestPurchase.id !== settledPurchaseId && <PurchaseResultBanner purchase={latestPurchase} />}
+      {latestPurchase && latestPurchase.id !== settledPurchaseId && (
+        <PurchaseResultBanner key={latestPurchase.id} purchase={latestPurchase} />
+      )}
       <PaymentOption status={status} />
       {(latestPurchase || canPay) && <SectionHeader title={t('payments.history.today')} />}
       {latestPurchase && (

@@ -7,11 +7,11 @@ import type { Purchase } from '@/services/api/generated';
 import { playHaptic } from '@/services/haptics';
 import { Banner } from '@/shared/components/Banner';
 
-/** Follows a purchase from the scan to its result. */
+/** Follows one purchase from the scan to its result. Key it by the purchase, so that an equal result is announced again. */
 export function PurchaseResultBanner({ purchase }: { purchase: Purchase }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatTime } = useFormatters();
-  const { id, status, declineReason, merchantPoint } = purchase;
+  const { status, declineReason, merchantPoint } = purchase;
   const amount = formatMoney(purchase.amountTRY);
   const title = status === 'declined' ? undefined : t(`payments.result.${status}`, { amount });
 
@@ -22,7 +22,7 @@ export function PurchaseResultBanner({ purchase }: { purchase: Purchase }): Reac
     if (status === 'captured' || status === 'declined') {
       playHaptic(status === 'captured' ? 'success' : 'error');
     }
-  }, [id, status]);
+  }, [status]);
 
   if (declineReason) {
     return (

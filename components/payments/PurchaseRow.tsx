@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Purchase } from '@/services/api/generated';
 import { IconTile } from '@/shared/components/Icon';
 import { PressableScale } from '@/shared/components/PressableScale';
@@ -17,12 +18,14 @@ export function PurchaseRow({ purchase }: { purchase: Purchase }): ReactElement 
   const navigation = useNavigation();
   const { formatMoney, formatTime } = useFormatters();
   const { id, status, declineReason, merchantPoint, amountTRY, at } = purchase;
+  const isNarrow = useIsNarrowLayout();
   const tile = PURCHASE_STATUS_TILES[status];
+  const declineTitle = declineReason && t(`payments.declines.${declineReason}.title`);
   const isCounted = status === 'captured' || status === 'authorized';
 
   return (
     <PressableScale onPress={() => navigation.navigate('PurchaseReceipt', { purchaseId: id })} style={styles.row}>
-      <IconTile {...tile} />
+      {!isNarrow && <IconTile {...tile} />}
       <View style={styles.texts}>
         <View style={styles.line}>
           <Text variant="bodyStrong" style={styles.label}>
@@ -39,12 +42,17 @@ export function PurchaseRow({ purchase }: { purchase: Purchase }): ReactElement 
         <View style={styles.line}>
           <Text variant="small" color="onSurfaceVariant" style={styles.details}>
             {formatTime(at)}
-            {declineReason && ` · ${t(`payments.declines.${declineReason}.title`)}`}
+            {declineTitle && !isNarrow && ` · ${declineTitle}`}
           </Text>
           <Text variant="captionStrong" tone={status === 'captured' ? 'primary' : tile.tone}>
             {t(status === 'captured' ? 'payments.receipt.title' : `payments.statuses.${status}`)}
           </Text>
         </View>
+        {declineTitle && isNarrow && (
+          <Text variant="small" color="onSurfaceVariant">
+            {declineTitle}
+          </Text>
+        )}
       </View>
     </PressableScale>
   );

@@ -6,6 +6,7 @@ import { formatCard } from '@/helpers/formatting/formatCard';
 import { useDeletePaymentMethod } from '@/hooks/apis/paymentMethods/useDeletePaymentMethod';
 import { useSetDefaultPaymentMethod } from '@/hooks/apis/paymentMethods/useSetDefaultPaymentMethod';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { PaymentMethod } from '@/services/api/generated';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
@@ -50,6 +51,7 @@ export function SavedCardList({ cards, isParent }: { cards: PaymentMethod[]; isP
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
+  const icon = useIsNarrowLayout() ? undefined : 'credit-card-outline';
   const selection = useSetDefaultPaymentMethod();
   const [cardToRemove, setCardToRemove] = useState<PaymentMethod | null>(null);
   const defaultCardId = selection.isPending ? selection.variables : cards.find((card) => card.isDefault)?.id;
@@ -68,7 +70,7 @@ export function SavedCardList({ cards, isParent }: { cards: PaymentMethod[]; isP
             <View style={styles.card}>
               {isParent ? (
                 <RadioRow
-                  icon="credit-card-outline"
+                  icon={icon}
                   tone="transport"
                   title={formatCard(card)}
                   subtitle={card.id === defaultCardId ? t('payments.cards.default') : undefined}
@@ -77,7 +79,7 @@ export function SavedCardList({ cards, isParent }: { cards: PaymentMethod[]; isP
                   onPress={() => selectCard(card.id)}
                 />
               ) : (
-                <ListRow icon="credit-card-outline" tone="transport" title={formatCard(card)} />
+                <ListRow icon={icon} tone="transport" title={formatCard(card)} />
               )}
             </View>
             <IconButton

@@ -172,6 +172,16 @@ describe('saved cards', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('lets an adult remove a card but neither add nor select one', async () => {
+    apiMock.onGet('/me').reply(200, createUser({ role: 'adult' }));
+    await renderScreen('SavedCards');
+
+    await screen.findByRole('button', { name: /^Remove Troy/ });
+
+    expect(screen.queryByRole('radio')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Add a card' })).toBeNull();
+  });
+
   it('keeps the sheet open when a removal fails', async () => {
     apiMock.onDelete('/payment-methods/card-2').networkError();
     await renderScreen('SavedCards');

@@ -7,10 +7,12 @@ import { z } from 'zod';
 
 import { PasswordField } from '@/components/auth/CredentialFields';
 import { EmailCodeEntry } from '@/components/auth/EmailCodeEntry';
-import { FieldCard } from '@/components/auth/FieldCard';
-import { FormHeading } from '@/components/auth/FormHeading';
-import { usePreviousStepOnBack } from '@/components/auth/usePreviousStepOnBack';
-import { useShowFormError } from '@/components/auth/useShowFormError';
+import { FieldCard } from '@/components/forms/FieldCard';
+import { FormHeading } from '@/components/forms/FormHeading';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { usePreviousStepOnBack } from '@/components/forms/usePreviousStepOnBack';
+import { useShowFormError } from '@/components/forms/useShowFormError';
+import { useSubmitHandler } from '@/components/forms/useSubmitHandler';
 import { createCurrentPasswordSchema } from '@/helpers/auth/fieldSchemas';
 import { useSendEmailCode, type SentEmailCode } from '@/hooks/apis/auth/useSendEmailCode';
 import { useDeleteMe } from '@/hooks/apis/me/useDeleteMe';
@@ -21,8 +23,6 @@ import { Button } from '@/shared/components/Button';
 import { Note } from '@/shared/components/Note';
 import { Screen } from '@/shared/components/Screen';
 import { showToast } from '@/shared/components/Toast';
-
-import { SettingsFormScreen } from './SettingsFormScreen';
 
 export function DeletionConfirmation({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +42,8 @@ export function DeletionConfirmation({ user }: { user: User }): ReactElement {
     showToast({ message: t('profile.deletion.done') });
   };
 
+  const submitPassword = useSubmitHandler(form, { onValid: deleteAccount, onError: showError });
+
   if (sentCode) {
     return (
       <Screen header={<AppBar title={t('profile.deletion.title')} />}>
@@ -55,12 +57,12 @@ export function DeletionConfirmation({ user }: { user: User }): ReactElement {
     );
   }
   return (
-    <SettingsFormScreen
+    <FormScreen
       title={t('profile.deletion.title')}
       control={form.control}
       isDestructive
       submitLabel={t('profile.deletion.submit')}
-      onSubmit={form.handleSubmit((credential) => deleteAccount(credential).catch(showError))}
+      onSubmit={submitPassword}
     >
       <FormHeading title={t('profile.deletion.confirmTitle')} message={t('profile.deletion.confirmBody')} />
       <FieldCard>
@@ -75,6 +77,6 @@ export function DeletionConfirmation({ user }: { user: User }): ReactElement {
         />
       </FieldCard>
       <Note text={t('profile.deletion.retention')} />
-    </SettingsFormScreen>
+    </FormScreen>
   );
 }

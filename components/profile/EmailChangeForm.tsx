@@ -7,13 +7,16 @@ import { z } from 'zod';
 
 import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
 import { EmailCodeEntry } from '@/components/auth/EmailCodeEntry';
-import { FieldCard } from '@/components/auth/FieldCard';
-import { usePreviousStepOnBack } from '@/components/auth/usePreviousStepOnBack';
-import { useShowFormError } from '@/components/auth/useShowFormError';
+import { FieldCard } from '@/components/forms/FieldCard';
+import { FormHeading } from '@/components/forms/FormHeading';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { useFormExit } from '@/components/forms/useFormExit';
+import { usePreviousStepOnBack } from '@/components/forms/usePreviousStepOnBack';
+import { useShowFormError } from '@/components/forms/useShowFormError';
+import { useSubmitHandler } from '@/components/forms/useSubmitHandler';
 import { createCurrentPasswordSchema, createEmailSchema } from '@/helpers/auth/fieldSchemas';
 import { useSendEmailCode, type SentEmailCode } from '@/hooks/apis/auth/useSendEmailCode';
 import { useChangeEmail } from '@/hooks/apis/me/useChangeEmail';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { toApiError } from '@/services/api/apiError';
 import type { User } from '@/services/api/generated';
 import { playHaptic } from '@/services/haptics';
@@ -21,8 +24,6 @@ import { AppBar } from '@/shared/components/AppBar';
 import { Note } from '@/shared/components/Note';
 import { Screen } from '@/shared/components/Screen';
 import { showToast } from '@/shared/components/Toast';
-
-import { SettingsFormScreen } from './SettingsFormScreen';
 
 const FIELDS_BY_ERROR_CODE = { incorrect_password: 'password', email_taken: 'email' } as const;
 
@@ -41,17 +42,20 @@ export function EmailChangeForm({ user }: { user: User }): ReactElement {
     defaultValues: { email: '', password: '' },
   });
   const showError = useShowFormError(form, FIELDS_BY_ERROR_CODE);
-  useDiscardConfirmation(form.formState.isDirty && sentCode === null);
+  const { leaveForm } = useFormExit(form.formState.isDirty && sentCode === null);
   usePreviousStepOnBack(sentCode !== null, () => setSentCode(null));
 
-  const requestCode = form.handleSubmit(({ email }) => sendEmailCode.mutateAsync(email).then(setSentCode, showError));
+  const requestCode = useSubmitHandler(form, {
+    onValid: async ({ email }) => setSentCode(await sendEmailCode.mutateAsync(email)),
+    onError: showError,
+  });
 
   const submitCode = async (email: string, code: string): Promise<void> => {
     try {
       await changeEmail.mutateAsync({ email, code, password: form.getValues('password') });
       playHaptic('success');
       showToast({ message: t('profile.changeEmail.done') });
-      navigation.dispatch(StackActions.popToTop());
+      leaveForm(() => navigation.dispatch(StackActions.popToTop()));
     } catch (error) {
       if (!(toApiError(error).code in FIELDS_BY_ERROR_CODE)) {
         throw error;
@@ -73,12 +77,13 @@ export function EmailChangeForm({ user }: { user: User }): ReactElement {
     );
   }
   return (
-    <SettingsFormScreen
+    <FormScreen
       title={t('profile.changeEmail.title')}
       control={form.control}
       submitLabel={t('profile.changeEmail.sendCode')}
       onSubmit={requestCode}
     >
+      <FormHeading title={t('profile.changeEmail.heading')} message={t('profile.changeEmail.body')} />
       <FieldCard>
         <EmailField
           control={form.control}
@@ -88,7 +93,7 @@ export function EmailChangeForm({ user }: { user: User }): ReactElement {
         />
         <PasswordField control={form.control} name="password" isLast onSubmitEditing={requestCode} />
       </FieldCard>
-      <Note text={t('profile.changeEmail.current', { email: user.email })} />
-    </SettingsFormScreen>
+      <Note icon="email-outline" text={t('profile.changeEmail.current', { email: user.email })} />
+    </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NotificationPermissionBanner } from '@/components/inbox/NotificationPermissionBanner';
 import { ExactAlarmBanner } from '@/components/plan/ExactAlarmBanner';
+import { hasEnabledAlerts } from '@/helpers/inbox/isAlertEnabled';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import type { User } from '@/services/api/generated';
 import { ListCard } from '@/shared/components/ListCard';
@@ -19,7 +20,6 @@ const ALERT_SWITCHES = [
 export function NotificationSection({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const permission = useNotificationPermission();
-  const hasEnabledAlerts = ALERT_SWITCHES.some(({ name }) => user[name]);
 
   return (
     <>
@@ -29,7 +29,7 @@ export function NotificationSection({ user }: { user: User }): ReactElement {
           <ConsentSwitchRow key={name} user={user} name={name} icon={icon} onEnable={() => void permission.request()} />
         ))}
       </ListCard>
-      {hasEnabledAlerts && <NotificationPermissionBanner />}
+      {hasEnabledAlerts(user) && <NotificationPermissionBanner />}
       {user.reminderAlertsEnabled && permission.status === 'granted' && <ExactAlarmBanner />}
     </>
   );

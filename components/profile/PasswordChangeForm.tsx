@@ -1,25 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { PasswordField } from '@/components/auth/CredentialFields';
-import { FieldCard } from '@/components/auth/FieldCard';
-import { useShowFormError } from '@/components/auth/useShowFormError';
+import { FieldCard } from '@/components/forms/FieldCard';
+import { FormHeading } from '@/components/forms/FormHeading';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { useFormExit } from '@/components/forms/useFormExit';
+import { useShowFormError } from '@/components/forms/useShowFormError';
+import { useSubmitHandler } from '@/components/forms/useSubmitHandler';
 import { createCurrentPasswordSchema, createNewPasswordSchema } from '@/helpers/auth/fieldSchemas';
 import { useChangePassword } from '@/hooks/apis/me/useChangePassword';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { playHaptic } from '@/services/haptics';
 import { Note } from '@/shared/components/Note';
-import { showToast } from '@/shared/components/Toast';
-
-import { SettingsFormScreen } from './SettingsFormScreen';
 
 export function PasswordChangeForm(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const changePassword = useChangePassword();
   const form = useForm({
     resolver: zodResolver(
@@ -31,27 +29,24 @@ export function PasswordChangeForm(): ReactElement {
     incorrect_password: 'currentPassword',
     password_too_common: 'newPassword',
   });
-  const { allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
+  const { completeForm } = useFormExit(form.formState.isDirty);
 
-  const savePassword = form.handleSubmit(async (passwords) => {
-    try {
+  const savePassword = useSubmitHandler(form, {
+    async onValid(passwords) {
       await changePassword.mutateAsync(passwords);
-      playHaptic('success');
-      showToast({ message: t('profile.changePassword.done') });
-      allowLeaving();
-      navigation.goBack();
-    } catch (error) {
-      showError(error);
-    }
+      completeForm(t('profile.changePassword.done'));
+    },
+    onError: showError,
   });
 
   return (
-    <SettingsFormScreen
+    <FormScreen
       title={t('profile.changePassword.title')}
       control={form.control}
       submitLabel={t('profile.edit.save')}
       onSubmit={savePassword}
     >
+      <FormHeading title={t('profile.changePassword.heading')} message={t('profile.changePassword.body')} />
       <FieldCard>
         <PasswordField
           control={form.control}
@@ -69,6 +64,6 @@ export function PasswordChangeForm(): ReactElement {
         />
       </FieldCard>
       <Note text={t('profile.changePassword.note')} />
-    </SettingsFormScreen>
+    </FormScreen>
   );
 }

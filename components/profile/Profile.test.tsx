@@ -19,10 +19,18 @@ it('groups the digits of a Turkish phone number', async () => {
   expect(screen.getByText('+90 555 010 24 18')).toBeOnTheScreen();
 });
 
-it('hides saved cards from an adult', async () => {
+it('hides saved cards from an adult who has none', async () => {
   await renderProfile({ role: 'adult' });
 
   expect(screen.queryByText('Saved cards')).toBeNull();
+});
+
+it('lets an adult reach a card that they saved before joining', async () => {
+  apiMock.onGet('/payment-methods').reply(200, { items: [{ id: 'card-1', brand: 'Visa', last4: '4242' }] });
+
+  await renderProfile({ role: 'adult' });
+
+  expect(await screen.findByText('Saved cards')).toBeOnTheScreen();
 });
 
 it('stores a consent without asking for the notification permission', async () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetMe } from '@/hooks/apis/me/useGetMe';
+import { useGetPaymentMethods } from '@/hooks/apis/paymentMethods/useGetPaymentMethods';
 import { TabHeader } from '@/shared/components/AppBar';
 import { ListCard } from '@/shared/components/ListCard';
 import { ListRow } from '@/shared/components/ListRow';
@@ -21,6 +22,8 @@ export function Profile(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const meQuery = useGetMe();
+  // An adult can still have cards from before they joined the family, and must be able to remove them.
+  const hasSavedCards = Boolean(useGetPaymentMethods().data?.length);
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.Profile')} />} onRefresh={meQuery.refetch}>
@@ -30,7 +33,7 @@ export function Profile(): ReactElement {
             <ProfileCard user={user} />
             <ListCard>
               <LanguageRow />
-              {user.role === 'owner' && (
+              {(user.role === 'owner' || hasSavedCards) && (
                 <ListRow
                   icon="credit-card-outline"
                   title={t('profile.savedCards')}

@@ -1,29 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { NameField } from '@/components/auth/CredentialFields';
-import { FieldCard } from '@/components/auth/FieldCard';
-import { useShowFormError } from '@/components/auth/useShowFormError';
+import { FieldCard } from '@/components/forms/FieldCard';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { useFormExit } from '@/components/forms/useFormExit';
+import { useShowFormError } from '@/components/forms/useShowFormError';
+import { useSubmitHandler } from '@/components/forms/useSubmitHandler';
 import { ADULT_AVATAR_IDS } from '@/constants/artwork';
 import { createNameSchema } from '@/helpers/auth/fieldSchemas';
 import { formatPhone } from '@/helpers/profile/formatPhone';
 import { useUpdateMe } from '@/hooks/apis/me/useUpdateMe';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import type { User } from '@/services/api/generated';
-import { playHaptic } from '@/services/haptics';
 import { AvatarPicker } from '@/shared/components/AvatarPicker';
 import { FormTextField } from '@/shared/components/FormTextField';
-import { showToast } from '@/shared/components/Toast';
-
-import { SettingsFormScreen } from './SettingsFormScreen';
 
 export function ProfileForm({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const updateMe = useUpdateMe();
   const form = useForm({
     // The server normalizes and checks the phone number.
@@ -34,22 +31,18 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
   });
   const { control, formState } = form;
   const showError = useShowFormError(form);
-  const { allowLeaving } = useDiscardConfirmation(formState.isDirty);
+  const { completeForm } = useFormExit(formState.isDirty);
 
-  const saveProfile = form.handleSubmit(async ({ phone, ...changes }) => {
-    try {
+  const saveProfile = useSubmitHandler(form, {
+    async onValid({ phone, ...changes }) {
       await updateMe.mutateAsync({ ...changes, phone: phone === '' ? null : phone });
-      playHaptic('success');
-      showToast({ message: t('profile.edit.saved') });
-      allowLeaving();
-      navigation.goBack();
-    } catch (error) {
-      showError(error);
-    }
+      completeForm(t('profile.edit.saved'));
+    },
+    onError: showError,
   });
 
   return (
-    <SettingsFormScreen
+    <FormScreen
       title={t('profile.edit.title')}
       control={control}
       submitLabel={t('profile.edit.save')}
@@ -77,6 +70,6 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
           onSubmitEditing={saveProfile}
         />
       </FieldCard>
-    </SettingsFormScreen>
+    </FormScreen>
   );
 }

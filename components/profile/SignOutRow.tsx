@@ -19,6 +19,7 @@ export function SignOutRow(): ReactElement {
         title={t('profile.signOut.question')}
         message={t('profile.signOut.body')}
         confirmLabel={t('profile.signOut.title')}
+        isBusy={logOut.isPending}
         onConfirm={() => logOut.mutate()}
       />
     </>

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '@/app/navigation/navigationRef';
 import { apiMock } from '@/tests/support/apiMock';
 import { createUser } from '@/tests/support/createUser';
 import { listRequestBodies, pressButton, typeText } from '@/tests/support/forms';
-import { renderScreen } from '@/tests/support/renderApp';
+import { getCurrentRoute, renderScreen } from '@/tests/support/renderApp';
 
 async function renderForm(routeName, firstFieldLabel) {
   apiMock.onPost('/auth/code').reply(202);
@@ -45,6 +46,55 @@ it('stays signed in after a wrong current password', async () => {
 
   await screen.findByText('That isn’t your current password.');
   expect(await services.tokenStorage.read()).toBe('test-token');
+});
+
+describe('the return key of a form', () => {
+  async function fillPasswords() {
+    const result = await renderForm('ChangePassword', 'Current password');
+    typeText('Current password', 'tram-to-the-bakery');
+    typeText('New password', 'ferry-to-the-theatre');
+    return result;
+  }
+
+  function pressReturnKey() {
+    return act(async () => fireEvent(screen.getByLabelText('New password'), 'submitEditing'));
+  }
+
+  it('sends no second request during a submission', async () => {
+    let sendResponse;
+    apiMock.onPut('/me/password').reply(() => new Promise((resolve) => (sendResponse = resolve)));
+    await fillPasswords();
+
+    await pressReturnKey();
+    await pressReturnKey();
+    await act(async () => sendResponse([204]));
+
+    expect(listRequestBodies('put', '/me/password')).toHaveLength(1);
+  });
+
+  it('sends nothing offline', async () => {
+    const { services } = await fillPasswords();
+    await act(async () => services.networkMonitor.setIsOnline(false));
+
+    await pressReturnKey();
+
+    expect(listRequestBodies('put', '/me/password')).toEqual([]);
+  });
+});
+
+it('leaves the current screen open when a save completes after its form was closed', async () => {
+  let sendResponse;
+  apiMock.onPatch('/me').reply(() => new Promise((resolve) => (sendResponse = resolve)));
+  await renderScreen('Profile');
+  await pressButton('Edit profile');
+  await pressButton('Save');
+  await act(async () => navigationRef.goBack());
+  await pressButton('Change password');
+
+  await act(async () => sendResponse([200, createUser()]));
+
+  await screen.findByText('Profile saved');
+  expect(getCurrentRoute()?.name).toBe('ChangePassword');
 });
 
 describe('changing the email', () => {

@@ -6,6 +6,7 @@ import { spacing } from '@/constants/theme';
 import type { ChildWithBalance } from '@/helpers/wallets/childWithBalance';
 import { useCountingValue } from '@/hooks/useCountingValue';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSyncTimeLabel } from '@/hooks/useSyncTimeLabel';
 import { Avatar } from '@/shared/components/Avatar';
@@ -27,21 +28,23 @@ export function BalanceCard({ child, syncedAt, onTransfer }: BalanceCardProps): 
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowLayout();
   const shownBalance = useCountingValue(child.balance);
   const syncLabel = useSyncTimeLabel(syncedAt);
 
   return (
     <Card padding={0}>
       <Gradient variant="mino" style={styles.content}>
-        <Illustration name="mino-coin" width={onTransfer ? '42%' : '26%'} style={styles.largeCoin} />
-        {onTransfer && <Illustration name="mino-coin" width={30} style={styles.smallCoin} />}
+        {onTransfer && <Illustration name="mino-coin" width={isNarrow ? '32%' : '42%'} style={styles.largeCoin} />}
+        {!onTransfer && !isNarrow && <Illustration name="mino-coin" width="26%" style={styles.largeCoin} />}
+        {onTransfer && !isNarrow && <Illustration name="mino-coin" width={30} style={styles.smallCoin} />}
         <View
           accessible
           role="group"
           aria-label={`${t('wallets.balance', { amount: formatNumber(child.balance) })}, ${syncLabel}`}
           style={styles.summary}
         >
-          <Avatar avatarId={child.avatarId} size={60} ringColor="white" />
+          <Avatar avatarId={child.avatarId} size={isNarrow ? 48 : 60} ringColor="white" />
           <View style={styles.texts}>
             <View style={styles.balance}>
               <Text variant="amount" color="onMino" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { ChildWithBalance } from '@/helpers/wallets/childWithBalance';
@@ -33,10 +33,7 @@ export function ChildSelector({ side, selectedChild, options, onSelect }: ChildS
       <Card
         padding={spacing.md}
         aria-label={`${label}: ${selectedChild.name}, ${formatBalance(selectedChild)}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetOpen(true);
-        }}
+        onPress={() => setIsSheetOpen(true)}
         style={styles.card}
       >
         <Text variant="caption" color="onSurfaceVariant">

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { spacing, typography } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { announceMessage } from '@/services/announcements';
 import { playHaptic } from '@/services/haptics';
 import { Card } from '@/shared/components/Card';
 import { Chip, ChipRow } from '@/shared/components/Chip';
@@ -44,10 +45,20 @@ export function TransferAmountField({
   const { formatNumber } = useFormatters();
   const [isFocused, setIsFocused] = useState(false);
   const currentAmount = amount ?? 0;
+  const presets = [
+    ...PRESET_AMOUNTS.filter((value) => value < maxAmount).map((value) => ({
+      value,
+      label: String(value),
+      'aria-label': t('ui.minoAmount', { amount: value }),
+    })),
+    { value: maxAmount, label: t('wallets.transfer.all', { amount: formatNumber(maxAmount) }) },
+  ];
 
   function stepAmount(step: number): void {
+    const newAmount = Math.min(currentAmount + step, maxAmount);
     playHaptic('selection');
-    onChangeText(String(Math.min(currentAmount + step, maxAmount)));
+    onChangeText(String(newAmount));
+    announceMessage(t('ui.minoAmount', { amount: formatNumber(newAmount) }));
   }
 
   return (
@@ -94,19 +105,11 @@ export function TransferAmountField({
       </Field>
       {maxAmount > 0 && (
         <ChipRow isWrapping>
-          {PRESET_AMOUNTS.filter((preset) => preset < maxAmount).map((preset) => (
-            <Chip
-              key={preset}
-              label={String(preset)}
-              isSelected={preset === amount}
-              onPress={() => onChangeText(String(preset))}
-            />
+          {presets.map(({ value, ...labels }) => (
+            <View key={value} style={styles.preset}>
+              <Chip {...labels} isSelected={value === amount} onPress={() => onChangeText(String(value))} />
+            </View>
           ))}
-          <Chip
-            label={t('wallets.transfer.all', { amount: formatNumber(maxAmount) })}
-            isSelected={maxAmount === amount}
-            onPress={() => onChangeText(String(maxAmount))}
-          />
         </ChipRow>
       )}
     </Card>
@@ -115,6 +118,7 @@ export function TransferAmountField({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  preset: { flexGrow: 1, maxWidth: '50%' },
   value: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   input: {
     flexShrink: 1,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 import type { ChildWithBalance } from '@/helpers/wallets/childWithBalance';
@@ -12,6 +12,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLanguage } from '@/hooks/useLanguage';
+import { announceMessage } from '@/services/announcements';
 import { playHaptic } from '@/services/haptics';
 import { AppBar } from '@/shared/components/AppBar';
 import { Button } from '@/shared/components/Button';
@@ -46,12 +47,17 @@ export function TransferForm({ options, source, target, onChangeChildren }: Tran
   const { allowLeaving } = useDiscardConfirmation(amountText !== '');
 
   const { amount, error } = validateTransferAmount(amountText, source.balance, useLanguage());
-  const isErrorShown = error !== null && error !== 'empty' && draft === null;
-  const swapChildren = (): void => onChangeChildren(target.id, source.id);
+  // The transfer itself lowers the balance, which must not turn its amount into an error.
+  const isErrorShown = error !== null && error !== 'empty' && draft === null && !transfer.isSuccess;
+
+  function swapChildren(): void {
+    playHaptic('selection');
+    onChangeChildren(target.id, source.id);
+    announceMessage(t('wallets.transfer.swapped', { source: target.name, target: source.name }));
+  }
 
   function reviewTransfer(): void {
     if (error === null && isOnline) {
-      Keyboard.dismiss();
       transfer.reset();
       setDraft({ source, target, amount });
     }

@@ -1,5 +1,7 @@
 import { expect, test } from '../support/fixtures';
-import { publishEvent } from '../support/inbox';
+import { publishEvent, waitUntilBroadcastsSent } from '../support/inbox';
+
+test.beforeEach(waitUntilBroadcastsSent);
 
 test('with notifications denied, the inbox shows a new event under a banner', async ({
   page,

@@ -107,3 +107,22 @@ test("the phone drops a child's stored history when a parent hides the child", a
 
   await expect.poll(readStoredQueries).not.toContain(child.id);
 });
+
+test("the phone drops another member's purchases when a parent becomes an adult", async ({
+  page,
+  app,
+  createAccount,
+}) => {
+  const [owner, guest] = [await createAccount(), await createAccount()];
+  const member = await addAdult(owner, guest, { role: 'owner' });
+  const { data: ownerUser } = await owner.api.get('/me');
+  const readStoredQueries = () => page.evaluate(() => localStorage.getItem('persist:queryCache'));
+  await app.open(guest);
+  await app.navigate('MemberPurchases', { memberId: ownerUser.memberId });
+  await expect.poll(readStoredQueries).toContain('dailyTotals');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await owner.api.patch(`/members/${member.id}`, { role: 'adult', spendLimitDaily: 0, canViewChildIds: [] });
+
+  await expect.poll(readStoredQueries).not.toContain('dailyTotals');
+});

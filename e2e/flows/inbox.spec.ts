@@ -1,9 +1,11 @@
 import { buyTickets } from '../../dev/orders';
 import { expect, test } from '../support/fixtures';
-import { publishEvent } from '../support/inbox';
+import { publishEvent, waitUntilBroadcastsSent } from '../support/inbox';
 import { createFutureSession, waitUntilTicketsStored } from '../support/tickets';
 
 const TITLE = { tr: 'Baloncuk Gösterisi', en: 'Bubble Show' };
+
+test.beforeEach(waitUntilBroadcastsSent);
 
 test('a new message raises the badge, opens its event and becomes read', async ({
   page,

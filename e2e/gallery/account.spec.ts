@@ -42,6 +42,7 @@ test('welcome and sign-up', async ({ page, app, capture, t }) => {
   await capture('sign-up-consent', 'content');
   await getButton(page, t('auth.signUp.continue')).click();
   await expect(page.getByText(t('auth.validation.termsRequired'))).toBeVisible();
+  await expect(page.getByRole('checkbox')).toBeInViewport();
   await capture('sign-up-consent', 'error');
 
   await getButton(page, t('auth.legal.privacy')).click();
@@ -176,4 +177,18 @@ test('web pages', async ({ page, backend, createAccount, capture }) => {
   await page.getByRole('button').click();
   await page.getByRole('list').waitFor();
   await capture('web-deletion', 'confirmation');
+});
+
+test('a profile that does not load', async ({ page, app, createAccount, capture, t }) => {
+  await app.stallRequests('/me');
+  await app.open(await createAccount());
+  await app.navigate('Profile');
+  await page.getByRole('progressbar').first().waitFor();
+  await capture('profile', 'loading');
+
+  await app.failRequests('/me');
+  await app.restart();
+  await app.navigate('Profile');
+  await getButton(page, t('profile.signOut.title')).waitFor();
+  await capture('profile', 'error');
 });

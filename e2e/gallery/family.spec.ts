@@ -2,11 +2,8 @@ import { saveCard } from '../../dev/accounts';
 import { buyTickets } from '../../dev/orders';
 import { addAdult, addChild, inviteAdult } from '../support/family';
 import { expect, test } from '../support/gallery';
-
-async function payInVenue(backend, account, amountTRY: number) {
-  const { data: code } = await account.api.post('/payment-codes');
-  await backend.venue.post('/venue/purchases', { qrPayload: code.qrPayload, amountTRY, merchantPoint: 'Café' });
-}
+import { chargeAccount } from '../support/purchases';
+import { waitUntilClearOfMidnight } from '../support/venueDay';
 
 async function createSampleFamily(backend, createAccount) {
   const parent = await createAccount({ displayName: 'Elif' });
@@ -19,11 +16,13 @@ async function createSampleFamily(backend, createAccount) {
   await addAdult(parent, uncle, { spendLimitDaily: 750, canViewChildIds: [defne.id, kerem.id] });
   const grandmotherMember = await addAdult(parent, grandmother, { canViewChildIds: [kerem.id] });
   await saveCard(parent);
-  await payInVenue(backend, parent, 320);
-  await payInVenue(backend, uncle, 285);
-  await payInVenue(backend, grandmother, 180);
+  await chargeAccount(backend, parent, 320);
+  await chargeAccount(backend, uncle, 285);
+  await chargeAccount(backend, grandmother, 180);
   return { parent, defne, grandmother, grandmotherMember };
 }
+
+test.beforeEach(waitUntilClearOfMidnight);
 
 test('a new family', async ({ page, app, backend, createAccount, capture, language, t }) => {
   const getButton = (key: string) => page.getByRole('button', { name: t(key), exact: true });

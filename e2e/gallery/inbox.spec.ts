@@ -2,8 +2,12 @@ import { runSql } from '../../dev/databases';
 import { buyTickets } from '../../dev/orders';
 import { addCalendarDays, toVenueDate } from '../../helpers/dates/venueTime';
 import { expect, test } from '../support/gallery';
-import { publishEvent } from '../support/inbox';
+import { publishEvent, waitUntilBroadcastsSent } from '../support/inbox';
 import { createFutureSession } from '../support/tickets';
+import { waitUntilClearOfMidnight } from '../support/venueDay';
+
+test.beforeEach(waitUntilClearOfMidnight);
+test.beforeEach(waitUntilBroadcastsSent);
 
 test('inbox and promotions', async ({ page, app, backend, createAccount, capture, t, language }) => {
   const account = await createAccount({ marketingConsent: true });
@@ -54,4 +58,17 @@ test('inbox and promotions', async ({ page, app, backend, createAccount, capture
   await app.restart({ notificationPermission: 'granted' });
   await app.navigate('Inbox');
   await capture('inbox', 'offline');
+});
+
+test('an inbox that does not load', async ({ page, app, createAccount, capture, t }) => {
+  await app.stallRequests('/notifications');
+  await app.open(await createAccount(), { path: '/inbox' });
+  await expect(page.getByRole('progressbar', { name: t('ui.loading') })).toBeVisible();
+  await capture('inbox', 'loading');
+
+  await app.failRequests('/notifications');
+  await app.restart();
+  await app.navigate('Inbox');
+  await expect(page.getByRole('button', { name: t('ui.tryAgain') })).toBeVisible();
+  await capture('inbox', 'error');
 });

@@ -3,11 +3,14 @@ import { runSql } from '../../dev/databases';
 import { addAdult } from '../support/family';
 import { expect, test } from '../support/gallery';
 import { chargeAccount } from '../support/purchases';
+import { waitUntilClearOfMidnight } from '../support/venueDay';
 
 const ITEMS = [
   { name: 'Simit', qty: 2, unitPriceTRY: 25 },
   { name: 'Taze portakal suyu', qty: 1, unitPriceTRY: 70 },
 ];
+
+test.beforeEach(waitUntilClearOfMidnight);
 
 test('a parent pays', async ({ page, app, backend, createAccount, capture, t }) => {
   const account = await createAccount();
@@ -107,6 +110,9 @@ test("a parent reads an adult's purchases", async ({ page, app, backend, createA
   await chargeAccount(backend, adult, 20_000);
   await expect(page.getByText(t('payments.statuses.declined'))).toBeVisible();
   await capture('member-purchases', 'content');
+  await app.goOffline();
+  await capture('member-purchases', 'offline');
+  await app.goOnline();
 
   await app.restoreRequests();
   await app.failRequests('/payment-codes');

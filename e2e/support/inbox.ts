@@ -1,4 +1,6 @@
+import { expect } from '@playwright/test';
 import type { Backend } from '../../dev/backend';
+import { runSql } from '../../dev/databases';
 import { addCalendarDays, toVenueDate } from '../../helpers/dates/venueTime';
 
 export async function publishEvent(backend: Backend, title: { tr: string; en: string }) {
@@ -14,4 +16,10 @@ export async function publishEvent(backend: Backend, title: { tr: string; en: st
     zoneId: 'media',
   });
   return data;
+}
+
+/** Tests share a backend, where a queued broadcast of an earlier test would also reach a new account. */
+export async function waitUntilBroadcastsSent({ backend }: { backend: Backend }) {
+  const statement = `SELECT FROM graphile_worker.jobs WHERE task_identifier = 'broadcast_message'`;
+  await expect.poll(() => runSql(backend.databaseUrl, statement)).toHaveLength(0);
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
-const MAX_NAME_LENGTH = 60;
+export const MAX_NAME_LENGTH = 60;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_PASSWORD_LENGTH = 128;
 

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { parseLiraAmount } from '@/helpers/amounts/parseAmount';
+import { MAX_NAME_LENGTH } from '@/helpers/auth/fieldSchemas';
 import { getAgeOnDate } from '@/helpers/dates/age';
 import { isCalendarDate } from '@/helpers/dates/calendarDate';
 import { formatMoney } from '@/helpers/formatting/formatNumber';
@@ -10,7 +11,6 @@ import type { AdultRole, ChildAvatarId } from '@/services/api/generated';
 
 import { INVITE_CODE_LENGTH, normalizeTypedCode } from './codes';
 
-const MAX_NAME_LENGTH = 60;
 const MAX_CHILD_AGE = 17;
 const MAX_SPEND_LIMIT_TRY = 1_000_000;
 const WRISTBAND_CODE_PATTERN = /^[A-Z0-9]{2,32}$/;
@@ -40,7 +40,7 @@ function createNameSchema(t: TFunction): z.ZodString {
   return z
     .string()
     .trim()
-    .max(MAX_NAME_LENGTH, t('family.validation.nameTooLong', { maxLength: MAX_NAME_LENGTH }));
+    .max(MAX_NAME_LENGTH, t('auth.validation.tooLong', { maxLength: MAX_NAME_LENGTH }));
 }
 
 /** `savedBirthDate` stays valid after the child outgrows the age limit. */

@@ -22,3 +22,7 @@ export function isAlertEnabled(
       return false;
   }
 }
+
+export function hasEnabledAlerts(preferences: AlertPreferences): boolean {
+  return preferences.reminderAlertsEnabled || preferences.eventAlertsEnabled || preferences.marketingConsent;
+}

@@ -7,6 +7,10 @@ export type TransferAmount = { amount: number; error: null } | { amount: number 
 
 /** A transfer moves a whole number from 1 to `sourceBalance`. */
 export function validateTransferAmount(text: string, sourceBalance: number, language: Language): TransferAmount {
+  if (sourceBalance === 0) {
+    return { amount: null, error: 'noBalance' };
+  }
+
   const parsed = parseMinoAmount(text, language);
   if ('error' in parsed) {
     const errors = {
@@ -23,7 +27,7 @@ export function validateTransferAmount(text: string, sourceBalance: number, lang
     return { amount, error: 'belowMinimum' };
   }
   if (amount > sourceBalance) {
-    return { amount, error: sourceBalance === 0 ? 'noBalance' : 'aboveBalance' };
+    return { amount, error: 'aboveBalance' };
   }
   return { amount, error: null };
 }

@@ -1,35 +1,39 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 
-import { FormErrorBanner } from '@/components/auth/FormErrorBanner';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { AppBar } from '@/shared/components/AppBar';
 import { Button } from '@/shared/components/Button';
 import { OfflineBanner } from '@/shared/components/OfflineBanner';
 import { Screen } from '@/shared/components/Screen';
 
-interface SettingsFormScreenProps<Values extends FieldValues> extends PropsWithChildren {
+import { FormErrorBanner } from './FormErrorBanner';
+
+interface FormScreenProps<Values extends FieldValues, Output> extends PropsWithChildren {
   title: string;
-  control: Control<Values>;
+  leading?: 'back' | 'close';
+  control: Control<Values, unknown, Output>;
   submitLabel: string;
   onSubmit: () => void;
   isDestructive?: boolean;
 }
 
-export function SettingsFormScreen<Values extends FieldValues>({
+/** A failure that belongs to no field appears beside the button, where it cannot be scrolled out of view. */
+export function FormScreen<Values extends FieldValues, Output>({
   title,
+  leading,
   control,
   submitLabel,
   onSubmit,
   isDestructive = false,
   children,
-}: SettingsFormScreenProps<Values>): ReactElement {
+}: FormScreenProps<Values, Output>): ReactElement {
   const isOnline = useIsOnline();
   const { isSubmitting } = useFormState({ control });
 
   return (
     <Screen
-      header={<AppBar title={title} />}
+      header={<AppBar title={title} leading={leading} />}
       footer={
         <>
           <FormErrorBanner control={control} />

@@ -10,8 +10,8 @@ import { playHaptic } from '@/services/haptics';
  * Returns the function that shows a failed request in `form`: beside the field that `fieldsByErrorCode` or the
  * response names, and otherwise as `errors.root`, which the next submit clears.
  */
-export function useShowFormError<Values extends FieldValues>(
-  form: UseFormReturn<Values>,
+export function useShowFormError<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
   fieldsByErrorCode: Partial<Record<ErrorCode, Path<Values>>> = {},
 ): (error: unknown) => void {
   const getErrorMessage = useErrorMessage();
@@ -21,7 +21,8 @@ export function useShowFormError<Values extends FieldValues>(
   return (error) => {
     playHaptic('error');
     if (!markInvalidFields(error)) {
-      form.setError(fields.get(toApiError(error).code) ?? 'root', { message: getErrorMessage(error) });
+      const fieldName = fields.get(toApiError(error).code);
+      form.setError(fieldName ?? 'root', { message: getErrorMessage(error) }, { shouldFocus: fieldName !== undefined });
     }
   };
 }
