@@ -1,3 +1,4 @@
+import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
@@ -6,12 +7,16 @@ import type { Services } from '@/services/services';
 import { RootNavigator } from './navigation/RootNavigator';
 import { AppProviders } from './providers/AppProviders';
 
-void preventAutoHideAsync();
-
 export function App({ services }: { services: Services }): ReactElement {
   return (
     <AppProviders services={services}>
       <RootNavigator />
     </AppProviders>
   );
+}
+
+/** Call at the top level of an entry point. The splash screen stays until the navigator is ready. */
+export function registerApp(services: Services): void {
+  void preventAutoHideAsync();
+  registerRootComponent(() => <App services={services} />);
 }

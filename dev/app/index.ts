@@ -1,9 +1,7 @@
-import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-import { App } from '@/app/App';
+import { registerApp } from '@/app/App';
 import type { Services } from '@/services/services';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '4000';
@@ -23,6 +21,4 @@ function createServices(): Services {
   }
 }
 
-const services = createServices();
-
-registerRootComponent(() => createElement(App, { services }));
+registerApp(createServices());

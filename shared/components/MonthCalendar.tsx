@@ -1,13 +1,10 @@
-import { startOfWeek } from 'date-fns/startOfWeek';
-import { createContext, type ReactElement, use, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
 
 import { radii, sizes, spacing } from '@/constants/theme';
-import { toCalendarDate, toLocalDate } from '@/helpers/dates/calendarDate';
 import { addCalendarMonths, getMonth } from '@/helpers/dates/month';
-import { addCalendarDays } from '@/helpers/dates/venueTime';
+import { listMonthWeeks, listWeekDates } from '@/helpers/dates/week';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { announceMessage } from '@/services/announcements';
@@ -17,11 +14,6 @@ import { HighlightView } from './HighlightView';
 import { IconButton } from './IconButton';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
-
-const MONDAY = 1;
-const DAYS_PER_WEEK = 7;
-
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 } satisfies CalendarProps['theme'];
 
 /** Every date is `YYYY-MM-DD`. */
 interface MonthCalendarProps {
@@ -36,44 +28,31 @@ interface MonthCalendarProps {
   onMonthChange?: (month: string) => void;
 }
 
-// The library memoizes its days, so they read the selection from a context instead of from props.
-const CalendarContext = createContext<MonthCalendarProps | undefined>(undefined);
-
-function getWeekStart(date: string): string {
-  return toCalendarDate(startOfWeek(toLocalDate(date), { weekStartsOn: MONDAY }));
-}
-
-function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
+function CalendarDay({ date, calendar }: { date: string; calendar: MonthCalendarProps }): ReactElement {
   const { formatDate } = useFormatters();
   const { colors } = useAppTheme();
-  const calendar = use(CalendarContext);
-  if (!date || !calendar || date.dateString < getWeekStart(calendar.minDate)) {
-    return null;
-  }
-
-  const { dateString } = date;
-  const isInRange = dateString >= calendar.minDate && dateString <= calendar.maxDate;
-  const isAvailable = isInRange && (calendar.isDateAvailable?.(dateString) ?? true);
-  const isSelected = dateString === calendar.selectedDate;
+  const isInRange = date >= calendar.minDate && date <= calendar.maxDate;
+  const isAvailable = isInRange && (calendar.isDateAvailable?.(date) ?? true);
+  const isSelected = date === calendar.selectedDate;
   const unselectedColor = isAvailable ? 'onSurface' : 'onSurfaceVariant';
 
   return (
     <PressableScale
       role="radio"
       aria-checked={isSelected}
-      aria-label={formatDate(dateString, 'long')}
+      aria-label={formatDate(date, 'long')}
       disabled={!isAvailable}
-      testID={`calendar-day-${dateString}`}
+      testID={`calendar-day-${date}`}
       onPress={() => {
         playHaptic('selection');
-        calendar.onSelectDate(dateString);
+        calendar.onSelectDate(date);
       }}
       style={styles.day}
     >
       <HighlightView
         style={[
           styles.dayCircle,
-          dateString === calendar.today && { borderWidth: 1.5, borderColor: colors.primary },
+          date === calendar.today && { borderWidth: 1.5, borderColor: colors.primary },
           isSelected && { backgroundColor: colors.primary },
         ]}
       >
@@ -83,21 +62,18 @@ function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
           maxFontSizeMultiplier={1.3}
           style={!isAvailable && styles.unavailable}
         >
-          {date.day}
+          {Number(date.slice('YYYY-MM-'.length))}
         </Text>
       </HighlightView>
     </PressableScale>
   );
 }
 
-function EmptyHeader(): null {
-  return null;
-}
-
 export function MonthCalendar(props: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [month, setMonth] = useState(getMonth(props.selectedDate ?? props.minDate));
+  const weeks = listMonthWeeks(month).filter((dates) => dates.some((date) => date >= props.minDate));
 
   function shiftMonth(monthCount: number): void {
     const nextMonth = addCalendarMonths(month, monthCount);
@@ -127,33 +103,29 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
           onPress={() => shiftMonth(1)}
         />
       </View>
-      <View aria-hidden style={styles.weekdays}>
-        {Array.from({ length: DAYS_PER_WEEK }, (_, index) => (
+      <View aria-hidden style={[styles.week, styles.weekdays]}>
+        {listWeekDates(props.today).map((date) => (
           <Text
-            key={index}
+            key={date}
             variant="caption"
             color="onSurfaceVariant"
             align="center"
             maxFontSizeMultiplier={1.3}
-            style={styles.weekday}
+            style={styles.column}
           >
-            {formatDate(addCalendarDays(getWeekStart(props.today), index), 'weekdayName')}
+            {formatDate(date, 'weekdayName')}
           </Text>
         ))}
       </View>
-      <CalendarContext value={props}>
-        {/* A remount per month prevents the library's English screen reader announcement. */}
-        <Calendar
-          key={month}
-          current={`${month}-01`}
-          firstDay={MONDAY}
-          hideExtraDays
-          customHeader={EmptyHeader}
-          dayComponent={CalendarDay}
-          theme={CALENDAR_THEME}
-          style={styles.calendar}
-        />
-      </CalendarContext>
+      {weeks.map((dates) => (
+        <View key={dates[0]} style={styles.week}>
+          {dates.map((date) => (
+            <View key={date} style={styles.column}>
+              {getMonth(date) === month && <CalendarDay date={date} calendar={props} />}
+            </View>
+          ))}
+        </View>
+      ))}
     </View>
   );
 }
@@ -161,10 +133,10 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, paddingLeft: spacing.sm },
-  weekdays: { flexDirection: 'row', marginBottom: 2 },
-  weekday: { flex: 1 },
-  calendar: { paddingLeft: 0, paddingRight: 0 },
-  day: { alignSelf: 'stretch', height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  week: { flexDirection: 'row' },
+  weekdays: { marginBottom: 2 },
+  column: { flex: 1 },
+  day: { height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   dayCircle: { width: 38, height: 38, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   unavailable: { textDecorationLine: 'line-through' },
 });
