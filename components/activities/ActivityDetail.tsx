@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AssigneePicker } from '@/components/plan/AssigneePicker';
 import { PlanDateSheet } from '@/components/plan/PlanDateSheet';
@@ -11,6 +12,7 @@ import { useAddToPlan } from '@/components/plan/useAddToPlan';
 import { useDayPlan } from '@/components/plan/useDayPlan';
 import { usePlanDate } from '@/components/plan/usePlanDate';
 import { WarningBanner } from '@/components/plan/WarningBanner';
+import { spacing } from '@/constants/theme';
 import { formatMinoAmount } from '@/helpers/formatting/formatMinoAmount';
 import { createActivityItem, findItemsByReference } from '@/helpers/plan/planItems';
 import { getRemainingStartTimes, suggestMemberIds, suggestStartTime } from '@/helpers/plan/startTimes';
@@ -26,7 +28,7 @@ import { OfflineBanner } from '@/shared/components/OfflineBanner';
 import { QueryFallback } from '@/shared/components/QueryContent';
 import { Screen } from '@/shared/components/Screen';
 import { SectionHeader } from '@/shared/components/SectionHeader';
-import { Text } from '@/shared/components/Text';
+import { Tag } from '@/shared/components/Tag';
 
 import { DetailScreen, DetailSkeleton } from './DetailScreen';
 import { FactTiles } from './FactTiles';
@@ -154,7 +156,13 @@ function LoadedActivityDetail({ activity, query }: { activity: Activity; query: 
         }}
       />
       {startTimes.length === 0 && <Note text={t('activities.detail.noStartTimes')} />}
-      {startTimes.length > 0 && !plan.isParent && <Text>{startTimes.join('  ·  ')}</Text>}
+      {startTimes.length > 0 && !plan.isParent && (
+        <View accessible style={styles.startTimes}>
+          {startTimes.map((time) => (
+            <Tag key={time} tone="primary" label={time} />
+          ))}
+        </View>
+      )}
       {draft && plan.isParent ? (
         <>
           <StartTimePicker
@@ -181,3 +189,7 @@ function LoadedActivityDetail({ activity, query }: { activity: Activity; query: 
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  startTimes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -13,7 +13,7 @@ import { Text } from '@/shared/components/Text';
 
 interface OrderSummaryProps {
   order: Order;
-  /** Shown beside the date. */
+  /** Shown beside the date, or below it when both do not fit. */
   action?: ReactNode;
 }
 
@@ -27,9 +27,9 @@ export function OrderSummary({ order, action }: OrderSummaryProps): ReactElement
     <Card padding={0}>
       {!isNarrow && <Skyline />}
       <View style={styles.body}>
-        <View style={styles.row}>
-          <View accessible style={styles.label}>
-            <Text variant={isNarrow ? 'bodyStrong' : 'heading'}>{formatDate(date, 'long')}</Text>
+        <View style={[styles.row, styles.wrappingRow]}>
+          <View accessible style={styles.session}>
+            <Text variant="heading">{formatDate(date, 'long')}</Text>
             <Text variant="small" color="onSurfaceVariant">
               {t('shop.checkout.session', { startTime, endTime })}
             </Text>
@@ -48,7 +48,7 @@ export function OrderSummary({ order, action }: OrderSummaryProps): ReactElement
           ))}
         </View>
         <Divider />
-        <View accessible style={[styles.row, styles.totalRow]}>
+        <View accessible style={[styles.row, styles.wrappingRow]}>
           <View>
             <Text variant="bodyStrong">{t('shop.checkout.total')}</Text>
             <Text variant="caption" color="onSurfaceVariant">
@@ -65,7 +65,8 @@ export function OrderSummary({ order, action }: OrderSummaryProps): ReactElement
 const styles = StyleSheet.create({
   body: { gap: 14, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
-  totalRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.sm },
+  session: { flexShrink: 1 },
   label: { flex: 1 },
   lines: { gap: spacing.sm },
 });
