@@ -38,7 +38,7 @@ export function AccountStep({ form: { control, setFocus }, isAfterSignIn, onSubm
     >
       <FormHeading title={t('auth.signUp.accountTitle')} message={t('auth.signUp.accountBody')} />
       <OfflineBanner />
-      {isAfterSignIn && <Banner message={t('auth.errors.signup_required')} />}
+      {isAfterSignIn && <Banner message={t('errors.signup_required')} />}
       <FieldCard>
         <NameField control={control} name="displayName" onSubmitEditing={() => setFocus('email')} />
         <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />

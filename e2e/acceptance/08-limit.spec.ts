@@ -2,9 +2,6 @@ import { saveCard } from '../../dev/accounts';
 import { addAdult } from '../support/family';
 import { expect, test } from '../support/fixtures';
 import { chargeAccount, chargePaymentCode, scanPaymentCode } from '../support/purchases';
-import { waitUntilClearOfMidnight } from '../support/venueDay';
-
-test.beforeEach(waitUntilClearOfMidnight);
 
 test('a ₺30 purchase after ₺180 of a ₺200 limit is declined', async ({ page, app, backend, createAccount }) => {
   const [owner, adult] = [await createAccount(), await createAccount({ displayName: 'Ayşe' })];

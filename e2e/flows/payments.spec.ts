@@ -3,15 +3,12 @@ import { addAdult } from '../support/family';
 import { expect, test } from '../support/fixtures';
 import { chargePaymentCode, scanPaymentCode } from '../support/purchases';
 import { openCardForm } from '../support/shop';
-import { waitUntilClearOfMidnight } from '../support/venueDay';
 
 async function openWithSavedCard({ app, createAccount }) {
   const account = await createAccount();
   await saveCard(account);
   await app.open(account, { path: '/pay' });
 }
-
-test.beforeEach(waitUntilClearOfMidnight);
 
 test('a parent adds a card, pays and opens the receipt', async ({ page, app, backend, createAccount }) => {
   await app.open(await createAccount(), { path: '/pay' });

@@ -69,7 +69,7 @@ test('sign-in and password reset', async ({ page, app, backend, capture, t }) =>
   await capture('sign-in', 'offline');
   await app.goOnline();
   await getButton(page, t('auth.signIn.submit')).click();
-  await page.getByText(t('auth.errors.invalid_credentials')).scrollIntoViewIfNeeded();
+  await page.getByText(t('errors.invalid_credentials')).scrollIntoViewIfNeeded();
   await capture('sign-in', 'error');
 
   await getButton(page, t('auth.signIn.forgotPassword')).click();
@@ -80,10 +80,10 @@ test('sign-in and password reset', async ({ page, app, backend, capture, t }) =>
   await getButton(page, t('auth.signIn.sendCode')).click();
   const code = await readEmailedCode(backend, email);
   await getField(page, t('auth.code.label')).fill(code === '000000' ? '000001' : '000000');
-  await page.getByText(t('auth.errors.email_code_incorrect')).waitFor();
+  await page.getByText(t('errors.email_code_incorrect')).waitFor();
   await capture('sign-in-code', 'error');
   await enterEmailedCode(page, t, backend, email);
-  await page.getByText(t('auth.errors.signup_required')).waitFor();
+  await page.getByText(t('errors.signup_required')).waitFor();
   await capture('sign-up-account', 'after-sign-in');
 
   await app.goOffline();
@@ -126,7 +126,7 @@ test('profile', async ({ page, app, backend, createAccount, capture, t }) => {
   await sheet.getByRole('button', { name: t('profile.deletion.title') }).click();
   await getField(page, t('auth.fields.password')).fill('not the password');
   await getButton(page, t('profile.deletion.submit')).click();
-  await page.getByText(t('auth.errors.incorrect_password')).waitFor();
+  await page.getByText(t('errors.incorrect_password')).waitFor();
   await capture('delete-account', 'wrong-password');
   await getButton(page, t('profile.deletion.useCode')).click();
   await getField(page, t('auth.code.label')).waitFor();

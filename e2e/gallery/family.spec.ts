@@ -3,7 +3,6 @@ import { buyTickets } from '../../dev/orders';
 import { addAdult, addChild, inviteAdult } from '../support/family';
 import { expect, test } from '../support/gallery';
 import { chargeAccount } from '../support/purchases';
-import { waitUntilClearOfMidnight } from '../support/venueDay';
 
 async function createSampleFamily(backend, createAccount) {
   const parent = await createAccount({ displayName: 'Elif' });
@@ -22,8 +21,6 @@ async function createSampleFamily(backend, createAccount) {
   return { parent, defne, grandmother, grandmotherMember };
 }
 
-test.beforeEach(waitUntilClearOfMidnight);
-
 test('a new family', async ({ page, app, backend, createAccount, capture, language, t }) => {
   const getButton = (key: string) => page.getByRole('button', { name: t(key), exact: true });
   const getField = (key: string) => page.getByRole('textbox', { name: t(key), exact: true });
@@ -40,7 +37,7 @@ test('a new family', async ({ page, app, backend, createAccount, capture, langua
   await capture('join-family', 'empty');
   await getField('family.invite.title').fill('K7M4 9QX2');
   await getButton('family.join.action').click();
-  await expect(page.getByText(t('family.errors.invite_not_found'))).toBeVisible();
+  await expect(page.getByText(t('errors.invite_not_found'))).toBeVisible();
   await capture('join-family', 'error');
   await getButton('ui.close').click();
 
@@ -51,7 +48,7 @@ test('a new family', async ({ page, app, backend, createAccount, capture, langua
   await getField('family.childForm.birthDate').fill(`14.05.${new Date().getFullYear() - 8}`);
   await getField('family.childForm.wristbandCode').fill(otherChild.wristbandCode);
   await getButton('family.childForm.add').click();
-  await expect(page.getByText(t('family.errors.wristband_in_use'))).toBeVisible();
+  await expect(page.getByText(t('errors.wristband_in_use'))).toBeVisible();
   await capture('child-form', 'error');
   await getField('family.childForm.wristbandCode').fill('');
   await getButton('family.childForm.add').click();

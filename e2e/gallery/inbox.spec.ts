@@ -4,9 +4,7 @@ import { addCalendarDays, toVenueDate } from '../../helpers/dates/venueTime';
 import { expect, test } from '../support/gallery';
 import { publishEvent, waitUntilBroadcastsSent } from '../support/inbox';
 import { createFutureSession } from '../support/tickets';
-import { waitUntilClearOfMidnight } from '../support/venueDay';
 
-test.beforeEach(waitUntilClearOfMidnight);
 test.beforeEach(waitUntilBroadcastsSent);
 
 test('inbox and promotions', async ({ page, app, backend, createAccount, capture, t, language }) => {

@@ -3,14 +3,11 @@ import { runSql } from '../../dev/databases';
 import { addAdult } from '../support/family';
 import { expect, test } from '../support/gallery';
 import { chargeAccount } from '../support/purchases';
-import { waitUntilClearOfMidnight } from '../support/venueDay';
 
 const ITEMS = [
   { name: 'Simit', qty: 2, unitPriceTRY: 25 },
   { name: 'Taze portakal suyu', qty: 1, unitPriceTRY: 70 },
 ];
-
-test.beforeEach(waitUntilClearOfMidnight);
 
 test('a parent pays', async ({ page, app, backend, createAccount, capture, t }) => {
   const account = await createAccount();

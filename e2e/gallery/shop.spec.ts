@@ -113,7 +113,7 @@ test('checkout', async ({ page, app, backend, createAccount, capture, t }) => {
   await capture('checkout', 'session-full');
   await page.keyboard.press('Escape');
   await payButton.click();
-  await expect(page.getByText(t('shop.errors.session_full'))).toBeVisible();
+  await expect(page.getByText(t('errors.session_full'))).toBeVisible();
   await capture('checkout', 'retry-refused');
 
   await backend.venue.patch(`/venue/sessions/${session.id}`, { capacity: 50 });

@@ -4,12 +4,16 @@ import { createInstance } from 'i18next';
 import { signUp, type Account, type AccountDetails } from '../../dev/accounts';
 import { startTemporaryBackend, type Backend } from '../../dev/backend';
 import { startPreviewServer } from '../../dev/preview';
+import { toVenueDate } from '../../helpers/dates/venueTime';
 import { translations } from '../../locales';
 import { createPreviewApp } from './previewApp';
 
 export { expect };
 
+const MAX_TEST_DURATION_MS = 180_000;
+
 interface TestFixtures {
+  singleVenueDay: void;
   language: 'tr' | 'en';
   fontScale: number;
   safeAreaInsets: { top: number; bottom: number };
@@ -24,6 +28,16 @@ export const test = baseTest.extend<TestFixtures, { previewUrl: string; backend:
   language: ['en', { option: true }],
   fontScale: [1, { option: true }],
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+
+  /** Daily limits and today's lists reset at the venue's midnight, so no test starts shortly before it. */
+  singleVenueDay: [
+    async ({ backend: _startedBackend }, use) => {
+      const isClearOfMidnight = () => toVenueDate(Date.now()) === toVenueDate(Date.now() + MAX_TEST_DURATION_MS);
+      await expect.poll(isClearOfMidnight, { timeout: 2 * MAX_TEST_DURATION_MS }).toBe(true);
+      await use();
+    },
+    { auto: true, timeout: 0 },
+  ],
 
   previewUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
