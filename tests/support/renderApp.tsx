@@ -13,6 +13,7 @@ import { AppProviders } from '@/app/providers/AppProviders';
 import { createFakeServices, type FakeServices } from '@/dev/app/fakes/createFakeServices';
 import type { FakeDeviceOptions } from '@/dev/app/fakes/types';
 import type { Language } from '@/locales';
+import * as storeModule from '@/store';
 
 import { apiMock } from './apiMock';
 import { createUser } from './createUser';
@@ -26,12 +27,26 @@ export interface RenderOptions extends FakeDeviceOptions {
 
 const ComponentStack = createNativeStackNavigator();
 
+const loadStore = jest.spyOn(storeModule, 'loadStore');
+
+/** redux-persist writes on a timer, so the store of an earlier render could overwrite the storage of the next. */
+async function stopPersistingEarlierStores() {
+  for (const { value } of loadStore.mock.results) {
+    const { persistor } = await value;
+    persistor.pause();
+    await persistor.flush();
+  }
+}
+
+afterEach(stopPersistingEarlierStores);
+
 async function renderWithServices(createRoot: (services: FakeServices) => ReactElement, options: RenderOptions) {
   const { isSignedIn = true, language, ...deviceOptions } = options;
   const services =
     options.services ??
     createFakeServices('https://api.minikent.test', { token: isSignedIn ? 'test-token' : undefined, ...deviceOptions });
 
+  await stopPersistingEarlierStores();
   if (language) {
     await AsyncStorage.setItem('persist:preferences', JSON.stringify({ language: JSON.stringify(language) }));
   }
