@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobsPreviewSection } from '@/components/activities/JobsPreviewSection';
@@ -38,6 +38,8 @@ export function Home(): ReactElement {
   const { query, groups, now } = useGetTicketGroups();
   const visits = getCurrentVisits(groups, now);
   const isVisitDay = visits.some(({ session }) => isSessionToday(session, now));
+  // At the gate only the ticket card matters, so the other sections follow in a render that a tap can interrupt.
+  const isPastFirstRender = useDeferredValue(true, false);
 
   function getSubtitle(): string {
     if (query.data?.items.length === 0) {
@@ -64,11 +66,15 @@ export function Home(): ReactElement {
             {visits.length === 0 && (
               <BuyTicketsCard hasVisitedBefore={groups.some(({ status }) => status === 'used')} />
             )}
-            <NextPlanItemSection />
-            <ChildBalancesSection />
-            {!isVisitDay && <JobsPreviewSection />}
-            <PromotionCard />
-            <Shortcuts hasVisit={visits.length > 0} />
+            {isPastFirstRender && (
+              <>
+                <NextPlanItemSection />
+                <ChildBalancesSection />
+                {!isVisitDay && <JobsPreviewSection />}
+                <PromotionCard />
+                <Shortcuts hasVisit={visits.length > 0} />
+              </>
+            )}
           </>
         )}
       </QueryContent>
