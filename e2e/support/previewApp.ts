@@ -3,6 +3,12 @@ import type { PreviewOptions } from '../../dev/app/browser/previewWindow';
 
 const TAB_NAMES = ['Home', 'Tickets', 'Activities', 'Map', 'Family', 'Profile'];
 
+/**
+ * A phone fixes a tap's target when the finger lands. A browser drops the click if a toast slides over the control
+ * between press and release, so here only a toast's button takes pointer events.
+ */
+const TOAST_STYLE = '[role=status], [role=status] > :not([role=button]) { pointer-events: none !important }';
+
 /** Drives the preview as a phone. `defaultOptions` apply to every start. */
 export function createPreviewApp(page: Page, previewUrl: string, defaultOptions: PreviewOptions) {
   const apiPattern = `${defaultOptions.apiUrl}/**`;
@@ -13,6 +19,7 @@ export function createPreviewApp(page: Page, previewUrl: string, defaultOptions:
     const script = await page.addInitScript((value) => (window.minikentPreview = value), options);
     await page.goto(previewUrl + path);
     await page.waitForFunction(() => window.minikent?.isNavigationReady());
+    await page.addStyleTag({ content: TOAST_STYLE });
     await script.dispose();
   }
 
