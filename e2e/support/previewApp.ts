@@ -7,7 +7,9 @@ const TAB_NAMES = ['Home', 'Tickets', 'Activities', 'Map', 'Family', 'Profile'];
  * A phone fixes a tap's target when the finger lands. A browser drops the click if a toast slides over the control
  * between press and release, so here only a toast's button takes pointer events.
  */
-const TOAST_STYLE = '[role=status], [role=status] > :not([role=button]) { pointer-events: none !important }';
+const TOAST_STYLE = `
+  [role=status] { pointer-events: none !important }
+  [role=status] [role=button] { pointer-events: auto }`;
 
 /** Drives the preview as a phone. `defaultOptions` apply to every start. */
 export function createPreviewApp(page: Page, previewUrl: string, defaultOptions: PreviewOptions) {
